@@ -1,0 +1,2 @@
+export * from './chords';
+export * from './library';

@@ -1,0 +1,3 @@
+export * from './instrument';
+export * from './limits';
+export * from './searchText';
