@@ -1,1 +1,10 @@
+export * from './chordDefinitions';
+export { formatChordPro, parseChordPro } from './chordPro';
+export { listChords } from './chordSymbols';
+export { createDirective } from './directives';
+export * from './displaySong';
+export * from './lyricsOnly';
+export { type Credits, detectSoundingKey, getCredits, getSourceCapo } from './metadata';
 export * from './model';
+export * from './readingLines';
+export { transposeChart } from './transposeChart';

@@ -1,0 +1,25 @@
+const STRING_NAME = /^\s{0,40}[{(]?(?:[A-Ha-h][#b]?|[1-6])\s{0,6}[|:[>/)]{0,2}\s{0,6}[-\d]/;
+const CHORD_BETWEEN_DASHES = /[-| ][A-G][#b]?(?:m|maj|sus|add)?\d?[-| /]/g;
+const FINGERING = /(?:^|[\s:=|([-])(?:[\dxX]{6}|(?:[\dxX]\d?[ -]){5}[\dxX]\d?)(?:$|[\s|)\],])/;
+const CHORD_NAME_START = /^\s{0,40}[A-H](?![a-z]{4})/;
+const MIN_DASH_COUNT = 4;
+
+/** Tells whether `text` is one string of a tablature staff, such as `e|--0--2--|`. */
+export function isTabLine(text: string): boolean {
+  if (!text.includes('-')) return false;
+  const dashCount = text.split('-').length - 1;
+  if (dashCount < MIN_DASH_COUNT) return false;
+
+  const letterCount = text.replace(/\P{L}/gu, '').length;
+  const chordCount = text.trimStart().slice(2).match(CHORD_BETWEEN_DASHES)?.length ?? 0;
+  const hasFrets = /-[\dxX]{1,2}[-hpb/\\~^|sr]/.test(text);
+  if (letterCount > dashCount + (hasFrets ? 20 : 0) || /\[[A-H][^\]-]{0,12}\]/.test(text)) {
+    return false;
+  }
+  return hasFrets || (chordCount === 0 && (STRING_NAME.test(text) || /\|--|--\|/.test(text)));
+}
+
+/** Tells whether `text` is a line of a chord legend, such as `G: 320003`. */
+export function isFingeringLine(text: string): boolean {
+  return CHORD_NAME_START.test(text) && FINGERING.test(text) && !text.includes('CCLI');
+}

@@ -1,0 +1,117 @@
+import type { Notation, Note } from './note';
+
+export interface Chord {
+  root: Note;
+  /** Everything between root and bass, as typed: `m7`, `sus4`, `mi`, `(add9)`. */
+  suffix: string;
+  bass: Note | null;
+}
+
+/** The text of each part of a chord symbol. Joined in this order, they give the symbol. */
+export interface ChordSpelling {
+  opening: string;
+  root: string;
+  suffix: string;
+  slash: string;
+  bass: string;
+  closing: string;
+}
+
+export type ChordQuality = 'major' | 'minor' | 'diminished';
+
+/** Bounds the cost of matching a symbol. */
+export const MAX_CHORD_LENGTH = 32;
+
+const ACCIDENTAL = '##|bb|[#b♯♭]';
+const SYLLABLE = '[Dd]o|[Rr][eé]|[Mm]i|[Ff]a|[Ss]ol|[Ll]a|[Ss]i|DO|R[EÉ]|MI|FA|SOL|LA|SI';
+const NOTE = `(?:${SYLLABLE})(?:${ACCIDENTAL})?|[AEae]s|[A-Ha-h](?:${ACCIDENTAL}|[ie]s)?`;
+const SUFFIX_PART = [
+  '[Mm]aj|MAJ|[Mm]a(?=\\d)|j(?=7)|[Mm]in|MIN|mi|moll|dur|[mM]',
+  '[Dd]im|DIM|[Aa]ug|AUG|[Ss]us|SUS|[Aa]dd|ADD|alt|(?:no|omit)(?= ?\\d)',
+  '1[13]|[2-9]|(?<=3)rd|(?<=[4-9])th',
+  '[#b♯♭](?=\\d)|(?<=\\d)[#b♯♭](?!\\d)',
+  '/(?=[#b+-]?\\d|maj|add|sus)|(?<=\\d),(?=[#b\\d])',
+  ' (?=\\(?(?:add|sus|no|[#b]?\\d))',
+  '[-+°ºøØΔ∆^()]',
+].join('|');
+const CHORD = new RegExp(
+  `^(\\(?)(${NOTE})(o?(?:${SUFFIX_PART})*?)(?:( ?/ ?)(${NOTE}))?([)*'’†!?]*)$`,
+);
+const NO_CHORD = /^\(?(?:N\.? ?C\.?|N\/C|n\.c\.?|[Nn]o [Cc]hords?|[Tt]acet)\)?$/;
+const NASHVILLE_NUMBER = new RegExp(`^\\(?[#b]?[1-7]o?(?:${SUFFIX_PART})*(?:/[#b]?1)?\\)?$`);
+const SYLLABLE_START = new RegExp(`^(?:${SYLLABLE})`);
+
+// prettier-ignore
+const NOTE_BY_NAME: Record<string, Note> = {
+  f: -1, c: 0, g: 1, d: 2, a: 3, e: 4, b: 5, h: 5,
+  fa: -1, do: 0, sol: 1, re: 2, ré: 2, la: 3, mi: 4, si: 5,
+};
+// prettier-ignore
+const FIFTHS_BY_ACCIDENTAL: Record<string, number> = {
+  '#': 7, '♯': 7, is: 7, '##': 14,
+  b: -7, '♭': -7, es: -7, s: -7, bb: -14,
+};
+const GERMAN_B: Note = -2;
+
+// A library repeats a few hundred symbols, and matching CHORD is the main cost of transposing.
+const spellingCache = new Map<string, ChordSpelling | null>();
+const MAX_CACHE_SIZE = 5000;
+
+/** Splits a chord symbol in any notation into its parts; returns null if it is not a chord. */
+export function splitChord(symbol: string): ChordSpelling | null {
+  if (symbol.length > MAX_CHORD_LENGTH) return null;
+  let spelling = spellingCache.get(symbol);
+  if (spelling === undefined) {
+    if (spellingCache.size >= MAX_CACHE_SIZE) spellingCache.clear();
+    spelling = matchChord(symbol);
+    spellingCache.set(symbol, spelling);
+  }
+  return spelling;
+}
+
+function matchChord(symbol: string): ChordSpelling | null {
+  const match = CHORD.exec(symbol);
+  if (!match) return null;
+  const [, opening = '', root = '', suffix = '', slash = '', bass = '', closing = ''] = match;
+  const isSuffixOpen = suffix.lastIndexOf('(') > suffix.lastIndexOf(')');
+  return isSuffixOpen && !bass && closing.startsWith(')')
+    ? { opening, root, suffix: `${suffix})`, slash, bass, closing: closing.slice(1) }
+    : { opening, root, suffix, slash, bass, closing };
+}
+
+export function isSolfegeName(noteName: string): boolean {
+  return noteName.length > 1 && SYLLABLE_START.test(noteName);
+}
+
+/** Reads the `root` or `bass` of a `ChordSpelling`. Only the meaning of `B` depends on `notation`. */
+export function parseNoteName(noteName: string, notation: Notation): Note {
+  const name = noteName.toLowerCase();
+  if (name === 'b' && notation === 'german') return GERMAN_B;
+  const natural = SYLLABLE_START.exec(name)?.[0] ?? name.charAt(0);
+  return (NOTE_BY_NAME[natural] ?? 0) + (FIFTHS_BY_ACCIDENTAL[name.slice(natural.length)] ?? 0);
+}
+
+/** Parses one chord, ignoring parentheses around it and footnote marks after it. */
+export function parseChord(symbol: string, notation: Notation = 'letter'): Chord | null {
+  const spelling = splitChord(symbol);
+  if (!spelling) return null;
+  return {
+    root: parseNoteName(spelling.root, notation),
+    suffix: spelling.suffix,
+    bass: spelling.bass ? parseNoteName(spelling.bass, notation) : null,
+  };
+}
+
+export function getChordQuality(suffix: string): ChordQuality {
+  if (suffix === '') return 'major';
+  if (/^(?:dim|[o°ºø]|(?:mi?n?|-)7\(?[b♭-]5)/.test(suffix)) return 'diminished';
+  return /^(?:m(?!a(?:j|\d))|Min|MIN|-)/.test(suffix) ? 'minor' : 'major';
+}
+
+export function isNoChord(symbol: string): boolean {
+  return NO_CHORD.test(symbol);
+}
+
+export function isNashvilleNumber(symbol: string): boolean {
+  return symbol.length <= MAX_CHORD_LENGTH && NASHVILLE_NUMBER.test(symbol);
+}

@@ -1,0 +1,85 @@
+import { type ChordQuality, getChordQuality, parseChord } from './chord';
+import { getTonic, isMinorKey, type Key, listKeys } from './key';
+import { getPitchClass, type Notation } from './note';
+
+/** How typical a chord of each quality is, indexed by the semitones from the tonic to its root. */
+type KeyProfile = Record<ChordQuality, number[]>;
+
+// prettier-ignore
+const MAJOR_PROFILE: KeyProfile = {
+  //            1  b2   2  b3   3   4  #4   5  b6   6  b7   7
+  major:      [10, -6,  1, -1,  0,  7, -6,  8, -1, -1,  2, -4],
+  minor:      [-5, -6,  6, -6,  5,  0, -5, -1, -6,  6, -6, -3],
+  diminished: [ 0,  2,  0,  2,  0,  0,  2,  0,  2,  0,  0,  4],
+};
+// prettier-ignore
+const MINOR_PROFILE: KeyProfile = {
+  //            1  b2   2  b3   3   4  #4   5  b6   6  b7   7
+  major:      [-4, -1, -1,  5, -6,  1, -6,  7,  6, -6,  6, -6],
+  minor:      [12, -6, -1, -6, -6,  7, -6,  5, -6, -6, -3, -6],
+  diminished: [ 0,  0,  4,  0,  0,  0,  2,  0,  0,  2,  0,  2],
+};
+/** Added for opening on the tonic, and again for closing on it; on the scale of the profiles. */
+const TONIC_BOUNDARY_BONUS = 0.9;
+
+interface Triad {
+  pitchClass: number;
+  quality: ChordQuality;
+  /** The share of the song's chords, 0 to 1. */
+  frequency: number;
+  /** How many of the song's first and last chords are this one, 0 to 2. */
+  boundaryCount: number;
+}
+
+function countTriads(symbols: string[], notation: Notation): Triad[] {
+  const counts = new Map<string, number>();
+  for (const symbol of symbols) counts.set(symbol, (counts.get(symbol) ?? 0) + 1);
+
+  const triads: Triad[] = [];
+  counts.forEach((count, symbol) => {
+    const chord = parseChord(symbol, notation);
+    if (!chord) return;
+    triads.push({
+      pitchClass: getPitchClass(chord.root),
+      quality: getChordQuality(chord.suffix),
+      frequency: count / symbols.length,
+      boundaryCount: Number(symbol === symbols[0]) + Number(symbol === symbols.at(-1)),
+    });
+  });
+  return triads;
+}
+
+function scoreTriads(triads: Triad[], tonicPitchClass: number, isMinor: boolean): number {
+  const profile = isMinor ? MINOR_PROFILE : MAJOR_PROFILE;
+  const tonicQuality = isMinor ? 'minor' : 'major';
+  let score = 0;
+  for (const { pitchClass, quality, frequency, boundaryCount } of triads) {
+    const degree = (pitchClass - tonicPitchClass + 12) % 12;
+    score += frequency * (profile[quality][degree] ?? 0);
+    if (degree === 0 && quality === tonicQuality) score += boundaryCount * TONIC_BOUNDARY_BONUS;
+  }
+  return score;
+}
+
+/** Rates how well a song's chord `symbols`, in playing order, fit `key`; higher is better. */
+export function scoreKeyFit(symbols: string[], key: Key, notation: Notation): number {
+  return scoreTriads(countTriads(symbols, notation), getPitchClass(getTonic(key)), isMinorKey(key));
+}
+
+/** Returns the key that best fits a song's chord `symbols`, or null if there are none. */
+export function inferKey(symbols: string[], notation: Notation = 'letter'): Key | null {
+  const triads = countTriads(symbols, notation);
+  if (triads.length === 0) return null;
+
+  let bestKey: Key | null = null;
+  let bestScore = -Infinity;
+  for (const isMinor of [false, true]) {
+    listKeys(isMinor).forEach((key, pitchClass) => {
+      const score = scoreTriads(triads, pitchClass, isMinor);
+      if (score <= bestScore) return;
+      bestKey = key;
+      bestScore = score;
+    });
+  }
+  return bestKey;
+}

@@ -1,0 +1,130 @@
+import { isNashvilleNumber, isNoChord, splitChord } from './chord';
+
+/** `mark` is a beat, dash, repeat count or other sign that belongs on a chord line. */
+export type TokenKind = 'chord' | 'noChord' | 'bar' | 'mark' | 'word';
+
+export interface Token {
+  kind: TokenKind;
+  text: string;
+  /** The offset of `text` in the tokenized string. */
+  start: number;
+}
+
+const BAR_OR_WORD = /(:?[|‖𝄆𝄇]+(?::|\.(?!\S)|[12][.>]?(?= ))?)|(?:[^\s|‖𝄆𝄇[\]:]|:(?!\|))+/gu;
+const MARK = /^(?:[^\p{L}\p{N}]+|\(?(?:[x×*] ?\d{1,2}|\d{1,2}[x×]?|x)[.,]?\)?)$/iu;
+/** `D.C.` and `D.S.` are instructions, not pairs of chords. */
+const ABBREVIATION = /^\(?(?:[A-Z]\.){2}|^\(?D\.[CS]\b/;
+const MAX_COMPOUND_LENGTH = 80;
+/** Ways to join chords without a space, tried in this order: `C-G`, `G///`, `G/Dm`, `D2F#`. */
+const COMPOUND_SEPARATORS = [
+  /([-–—,.…_>~:;=→]+|\/{2,}|^\/|\/$)/,
+  /([/\\()])/,
+  /(?<=[\d#m])(?=[A-G])|(?<=^[A-G])(?=[A-G](?:[#\d]|sus))/,
+];
+
+/** Splits a chord line, a grid line or the content of a bracket. Brackets count as whitespace. */
+export function tokenizeChords(text: string): Token[] {
+  const tokens: Token[] = [];
+  for (const match of text.matchAll(BAR_OR_WORD)) {
+    if (match[1]) tokens.push({ kind: 'bar', text: match[0], start: match.index });
+    else tokens.push(...tokenizeWord(match[0], match.index));
+  }
+  return tokens;
+}
+
+function tokenizeWord(text: string, start: number): Token[] {
+  if (splitChord(text)) return [{ kind: 'chord', text, start }];
+  if (MARK.test(text)) return [{ kind: 'mark', text, start }];
+  if (isNoChord(text)) return [{ kind: 'noChord', text, start }];
+  return splitCompound(text, start) ?? [{ kind: 'word', text, start }];
+}
+
+function splitCompound(text: string, start: number): Token[] | null {
+  if (text.length > MAX_COMPOUND_LENGTH || ABBREVIATION.test(text)) return null;
+  const separator = COMPOUND_SEPARATORS.find((pattern) => pattern.test(text));
+  if (!separator) return null;
+
+  const tokens: Token[] = [];
+  let offset = start;
+  for (const part of text.split(separator)) {
+    if (part !== '') tokens.push(...tokenizeWord(part, offset));
+    offset += part.length;
+  }
+  return tokens.some((token) => token.kind === 'word') ? null : tokens;
+}
+
+/** Tells whether a chord symbol is also a word in some language: `a`, `La`, `As`, `Go`, `Ami`. */
+export function isWordLikeChord(symbol: string): boolean {
+  return !/[\d#♯♭/+°]|maj|sus|dim|aug|^\(?[A-H]b?(?:m|min|M)?(?!\p{L})/u.test(symbol);
+}
+
+const ARTICLE_PHRASE = /^A (?!riff|bass|chord|lick|run|shape|barr?e?\b)\p{L}/iu;
+
+/**
+ * Returns the chords in the content of a bracket: `G`, `C-G`, `| Bb /// | F |`, `E riff`.
+ * Prose such as `Part B` or `A cappella` has none.
+ */
+export function findBracketChords(content: string): Token[] {
+  const symbol = content.trim();
+  if (splitChord(symbol)) return [{ kind: 'chord', text: symbol, start: content.indexOf(symbol) }];
+
+  const tokens = tokenizeChords(content);
+  const chords = tokens.filter((token) => token.kind === 'chord');
+  if (!tokens.some((token) => token.kind === 'word')) return chords;
+
+  const unambiguousChords = chords.filter((token) => !isWordLikeChord(token.text));
+  if (unambiguousChords.length > 1) return unambiguousChords;
+  return unambiguousChords.filter(
+    (token) => token.text.length > 1 || (token === tokens[0] && !ARTICLE_PHRASE.test(symbol)),
+  );
+}
+
+/** Tells whether the content of a bracket is understood, so that the editor need not warn of it. */
+export function isKnownChord(content: string): boolean {
+  return (
+    findBracketChords(content).length > 0 ||
+    isNoChord(content) ||
+    tokenizeChords(content).every(({ kind, text }) => kind !== 'word' || isNashvilleNumber(text))
+  );
+}
+
+const INSTRUMENT_SETUP = /\b(?:tun(?:e|ed|ing)|capo|strings?|ladění|stimmung|afinaci[oó]n)/i;
+const CHORD_PREPOSITION = /\b(?:on|over|hold|(?:change|modulates?) to|key of|key:) $/i;
+const MAX_PREPOSITION_LENGTH = 16;
+
+/** Returns the chords in a comment: a progression (`Solo: Am F C`) or a cue (`End on G`). */
+export function findCommentChords(comment: string): Token[] {
+  if (!/\b[A-H](?![a-z]{3})|[#\d]/.test(comment) || INSTRUMENT_SETUP.test(comment)) return [];
+
+  const runs: Token[][] = [[]];
+  for (const token of tokenizeChords(comment)) {
+    if (token.kind === 'chord' && /[A-Z]/.test(token.text)) runs.at(-1)?.push(token);
+    else if (token.kind === 'word' || token.text === '&') runs.push([]);
+  }
+  return runs.filter((run) => isChordRun(run, comment)).flat();
+}
+
+function isChordRun(run: Token[], comment: string): boolean {
+  const [first] = run;
+  if (!first) return false;
+  if (run.every((token) => isWordLikeChord(token.text))) {
+    return new Set(run.map((token) => token.text)).size > 2;
+  }
+  const context = comment.slice(Math.max(0, first.start - MAX_PREPOSITION_LENGTH), first.start);
+  return run.length > 1 || CHORD_PREPOSITION.test(context);
+}
+
+/** Replaces each of `tokens`, which must be in order, in the `text` that they came from. */
+export function replaceTokens(
+  text: string,
+  tokens: Token[],
+  getReplacement: (tokenText: string) => string,
+): string {
+  let result = '';
+  let offset = 0;
+  for (const token of tokens) {
+    result += text.slice(offset, token.start) + getReplacement(token.text);
+    offset = token.start + token.text.length;
+  }
+  return result + text.slice(offset);
+}
