@@ -1,0 +1,2 @@
+export * from './chordShapes';
+export { type Barre, MUTED } from './voicing';

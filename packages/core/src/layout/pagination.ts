@@ -1,0 +1,110 @@
+import { range } from 'es-toolkit';
+
+import { splitColumns } from './columns';
+import { BREAK_PRIORITY, createFlow, type FlowRow } from './flow';
+import type { LayoutItem } from './items';
+import type { MeasureText } from './measureText';
+import { COLUMN_GAP } from './metrics';
+import type { Size } from './types';
+
+/** In em; about 30 characters. */
+const MIN_COLUMN_WIDTH = 14;
+const MAX_COLUMN_COUNT = 3;
+/** Columns and larger type may make at most this share of the lyric lines wrap. */
+const MAX_WRAPPED_SHARE = 1 / 3;
+/** Fitting grows the type by at most this factor, and never beyond the maximum size. */
+const MAX_FITTED_SCALE = 2;
+const MAX_FITTED_FONT_SIZE = 56;
+
+/** The items to paginate, and the size of a page without its side margins. */
+export interface PaginationInput extends Size {
+  items: LayoutItem[];
+  measureText: MeasureText;
+}
+
+export interface Pagination {
+  fontSize: number;
+  columnCount: number;
+  columnWidth: number;
+  columns: FlowRow[][];
+  pageCount: number;
+  wrappedShare: number;
+}
+
+function getColumnWidth(width: number, columnCount: number): number {
+  return (width - COLUMN_GAP * (columnCount - 1)) / columnCount;
+}
+
+export function paginateItems(
+  { items, width, height, measureText }: PaginationInput,
+  fontSize: number,
+  columnCount: number,
+): Pagination {
+  const columnWidth = getColumnWidth(width, columnCount);
+  const { rows, wrappedShare } = createFlow(items, columnWidth, fontSize, measureText);
+  const fitsOneColumn = (rows.at(-1)?.bottom ?? 0) <= height;
+  const columns = fitsOneColumn ? [rows] : splitColumns(rows, height, columnCount);
+  const pageCount = Math.ceil(columns.length / columnCount);
+  return { fontSize, columnCount, columnWidth, columns, pageCount, wrappedShare };
+}
+
+function hasAcceptableWrapping(candidate: Pagination, base: Pagination): boolean {
+  return candidate.wrappedShare <= Math.max(base.wrappedShare, MAX_WRAPPED_SHARE);
+}
+
+function countBreaksBelow({ columns }: Pagination, priority: number): number {
+  return columns.filter(([firstRow]) => firstRow && firstRow.breakPriority < priority).length;
+}
+
+/** Returns whether `candidate` adds no page, split section or cut line to `base`. */
+function isAcceptableFit(candidate: Pagination, base: Pagination): boolean {
+  return (
+    candidate.pageCount <= base.pageCount &&
+    hasAcceptableWrapping(candidate, base) &&
+    Object.values(BREAK_PRIORITY).every(
+      (priority) => countBreaksBelow(candidate, priority) <= countBreaksBelow(base, priority),
+    )
+  );
+}
+
+function fitsHeight({ columns }: Pagination, height: number): boolean {
+  return columns.every((rows) => (rows.at(-1)?.bottom ?? 0) - (rows[0]?.top ?? 0) <= height);
+}
+
+/** Finds the largest acceptable whole font size by binary search; returns `base` if none is. */
+function maximizeFontSize(input: PaginationInput, base: Pagination): Pagination {
+  let best = base;
+  let low = Math.floor(base.fontSize) + 1;
+  let high = Math.floor(Math.min(base.fontSize * MAX_FITTED_SCALE, MAX_FITTED_FONT_SIZE));
+  while (low <= high) {
+    const fontSize = Math.floor((low + high) / 2);
+    const candidate = paginateItems(input, fontSize, base.columnCount);
+    if (isAcceptableFit(candidate, base) && fitsHeight(candidate, input.height)) {
+      best = candidate;
+      low = fontSize + 1;
+    } else {
+      high = fontSize - 1;
+    }
+  }
+  return best;
+}
+
+/** Chooses the column count with the fewest pages, then the largest type, then the fewest columns. */
+export function choosePagination(
+  input: PaginationInput,
+  fontSize: number,
+  canGrow: boolean,
+): Pagination {
+  const singleColumn = paginateItems(input, fontSize, 1);
+  const multiColumn = range(2, MAX_COLUMN_COUNT + 1)
+    .filter((count) => getColumnWidth(input.width, count) >= MIN_COLUMN_WIDTH * fontSize)
+    .map((count) => paginateItems(input, fontSize, count))
+    .filter((candidate) => hasAcceptableWrapping(candidate, singleColumn));
+
+  const candidates = [singleColumn, ...multiColumn];
+  const minPageCount = Math.min(...candidates.map((candidate) => candidate.pageCount));
+  return candidates
+    .filter((candidate) => candidate.pageCount === minPageCount)
+    .map((candidate) => (canGrow ? maximizeFontSize(input, candidate) : candidate))
+    .reduce((best, candidate) => (candidate.fontSize > best.fontSize ? candidate : best));
+}
