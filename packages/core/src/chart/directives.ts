@@ -42,7 +42,9 @@ export function parseDirective(text: string): DirectiveLine | null {
 
 export function createDirective(name: string, rawValue = ''): DirectiveLine {
   const value = rawValue.replaceAll('{', '(').replaceAll('}', ')');
-  return { type: 'directive', name, value, text: value ? `{${name}: ${value}}` : `{${name}}` };
+  // ChordPro has no directive for a CCLI number, so other programs accept it only as `{meta}`.
+  const head = name === 'ccli' ? 'meta: ccli' : `${name}:`;
+  return { type: 'directive', name, value, text: value ? `{${head} ${value}}` : `{${name}}` };
 }
 
 export function isDirective(line: ChartLine, name: string): boolean {

@@ -11,7 +11,7 @@ export function isChordLike(text: string): boolean {
 }
 
 /** Returns what a token of a chord line becomes between ChordPro's brackets. */
-function getBracketContent({ kind, text }: Token): string {
+export function getBracketContent({ kind, text }: Token): string {
   if (text.startsWith('[')) return text.slice(1, -1);
   return kind === 'chord' || kind === 'noChord' || isChordLike(text) ? text : `*${text}`;
 }

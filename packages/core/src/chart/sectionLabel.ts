@@ -31,6 +31,7 @@ const LABEL_END =
 const CAPITALIZED_NAME = /^\p{Lu}[\p{L}-]*(?: [\p{Lu}\d][\p{L}\d]*)?$/u;
 const DECORATION = /^[-=*_~(< ]+|[-=*_~> ]+$/g;
 const MAX_LABEL_LENGTH = 60;
+const MAX_COMMENT_LABEL_LENGTH = 24;
 
 export interface LeadingLabel {
   label: string;
@@ -82,4 +83,11 @@ export function parseLeadingKeyword(line: string): LeadingLabel | null {
   if (keyword === undefined) return null;
   const label = keyword + (/^ ?\d(?= )/.exec(text.slice(keyword.length))?.[0] ?? '');
   return { label, end: line.length - text.length + label.length };
+}
+
+/** Returns the heading in a comment such as `Verse 1:` or `Bridge, softly`; null for a remark. */
+export function parseCommentLabel(comment: string): string | null {
+  const label = parseSectionLabel(comment) ?? comment;
+  const isShortPhrase = label.length <= MAX_COMMENT_LABEL_LENGTH && !/[[:|]/.test(label);
+  return isSectionName(label) || (isShortPhrase && getSectionKind(label)) ? label : null;
 }

@@ -13,6 +13,7 @@ import type { ChartLine, DirectiveLine, SectionKind } from './model';
 import {
   getSectionKind,
   isSectionName,
+  parseCommentLabel,
   parseLeadingKeyword,
   parseLeadingLabel,
   parseSectionLabel,
@@ -43,13 +44,6 @@ export function splitSections(sourceLines: ChartLine[]): Section[] {
     else if (line.type !== 'hidden') builder.addContent(line);
   });
   return builder.sections;
-}
-
-/** Returns the heading in a comment such as `Verse 1:`, or null for any other remark. */
-function parseCommentLabel(comment: string): string | null {
-  const text = removeMarkup(comment);
-  const label = parseSectionLabel(text) ?? text;
-  return isSectionName(label) ? label : null;
 }
 
 class SectionBuilder {
@@ -85,7 +79,8 @@ class SectionBuilder {
   addDirective(line: DirectiveLine, index: number): void {
     const block = getStartedBlock(line);
     const endedBlock = getEndedBlock(line);
-    const commentLabel = line.name === 'comment' ? parseCommentLabel(line.value) : null;
+    const commentLabel =
+      line.name === 'comment' ? parseCommentLabel(removeMarkup(line.value)) : null;
     if (commentLabel !== null) {
       this.addHeading(commentLabel);
     } else if (block !== null && !FORMAT_BLOCKS.has(block)) {

@@ -1,6 +1,7 @@
 import { getEndedBlock, getStartedBlock, isBlockClosed, parseDirective } from './directives';
 import type { ChartLine } from './model';
 
+type VerbatimLine = Exclude<ChartLine, { type: 'lyric' }>;
 type VerbatimType = 'tab' | 'chords' | 'hidden';
 
 const UNUSUAL_LINE_BREAKS = ['\r\n', '\r', '\u2028', '\u2029', '\u0085', '\v', '\f'];
@@ -27,12 +28,12 @@ export function splitLines(text: string): string[] {
 export function parseSourceLines<Content>(
   texts: string[],
   parseContent: (text: string) => Content,
-): (ChartLine | Content)[] {
+): (VerbatimLine | Content)[] {
   const directives = texts.map((text) => (text.includes('{') ? parseDirective(text) : null));
   let blockType: VerbatimType | undefined;
   let endsAtBlankLine = false;
 
-  return texts.map((text, index): ChartLine | Content => {
+  return texts.map((text, index): VerbatimLine | Content => {
     const directive = directives[index];
     if (directive) {
       const block = getStartedBlock(directive);

@@ -1,0 +1,134 @@
+import { countBy } from 'es-toolkit';
+
+import { isWordLikeChord } from '../chords/tokens';
+import { type ChordRow, parseChordRow, tokenizeChordRow } from './chordRow';
+import { collectChords } from './chordSymbols';
+import { parseHeaderField, parseServiceLine } from './headerFields';
+import { removeMarkup } from './markup';
+import type { ChartLine } from './model';
+import { parseSectionLabel } from './sectionLabel';
+import { parseSegments } from './segments';
+import { parseSourceLines, splitLines } from './sourceLines';
+import { isFingeringLine, isTabLine } from './tablature';
+
+export type LineKind = 'chords' | 'lyric' | 'label' | 'tab' | 'directive' | 'hidden' | 'blank';
+
+/** A reader's corrections, by the index of the line in the source text. */
+export type LineOverrides = Record<number, 'chords' | 'lyric'>;
+
+export interface ClassifiedLine {
+  kind: LineKind;
+  /** The source line with tabs expanded and chord sites' markup removed. */
+  text: string;
+  /** Set for a chord line outside a grid block. */
+  row?: ChordRow;
+  /** Set for a line whose meaning does not depend on its neighbors. */
+  chartLines?: ChartLine[];
+}
+
+const TAB_WIDTH = 8;
+const SITE_MARKUP_AND_INVISIBLES = /\[\/?(?:ch|tab)\]|[\u00ad\u200b\u2060\ufeff]/g;
+const UNUSUAL_SPACES = /[\u00a0\u2000-\u200a\u202f]/g;
+const CONTROL_CHARACTERS = /[^\P{Cc}\s\u0085]/gu;
+/** The share of a song's chords from which a style of word-like chords counts as its own. */
+const MIN_STYLE_RATIO = 0.25;
+
+/** Returns what each line of `text` is, for a chart in either format or a mix of both. */
+export function classifyLines(text: string, overrides: LineOverrides = {}): ClassifiedLine[] {
+  const cleanText = text
+    .normalize('NFC')
+    .replace(SITE_MARKUP_AND_INVISIBLES, '')
+    .replace(CONTROL_CHARACTERS, '')
+    .replace(UNUSUAL_SPACES, ' ');
+  let isInHeader = true;
+  const lines = parseSourceLines(splitLines(cleanText), expandTabs).map((line): ClassifiedLine => {
+    if (typeof line !== 'string') return { kind: line.type, text: line.text, chartLines: [line] };
+    const chartLines = isInHeader ? parseHeaderField(line) : null;
+    if (chartLines) return { kind: 'directive', text: line, chartLines };
+    const classifiedLine = classifyLine(line);
+    isInHeader &&= listLineChords(classifiedLine).length === 0;
+    return classifiedLine;
+  });
+  return extendTabStaves(resolveAmbiguousRows(lines)).map((line, index) =>
+    applyOverride(line, overrides[index]),
+  );
+}
+
+function expandTabs(text: string): string {
+  return text
+    .split('\t')
+    .reduce((result, part) => result + ' '.repeat(TAB_WIDTH - (result.length % TAB_WIDTH)) + part);
+}
+
+function classifyLine(text: string): ClassifiedLine {
+  const directive = parseServiceLine(text);
+  if (directive) return { kind: 'directive', text, chartLines: [directive] };
+  if (isTabLine(text) || isFingeringLine(text)) return { kind: 'tab', text };
+  const plainText = removeMarkup(text);
+  if (parseSectionLabel(plainText) !== null) return { kind: 'label', text: plainText };
+  const row = parseChordRow(plainText);
+  return row ? { kind: 'chords', text: plainText, row } : { kind: 'lyric', text };
+}
+
+/** Returns the chords of a chord line, or the inline chords of a lyric. */
+export function listLineChords({ kind, text, row }: ClassifiedLine): string[] {
+  if (row) return row.tokens.filter((token) => token.kind === 'chord').map((token) => token.text);
+  return kind === 'lyric' ? collectChords([{ type: 'lyric', segments: parseSegments(text) }]) : [];
+}
+
+/** Keeps a line such as `Sol` or `La Mi` as chords only in a song that writes its chords so. */
+function resolveAmbiguousRows(lines: ClassifiedLine[]): ClassifiedLine[] {
+  if (!lines.some((line) => line.row?.isAmbiguous)) return lines;
+
+  const isVocalise = (line: ClassifiedLine): boolean =>
+    /(?:^|[\s,-])(\p{L}{1,3})(?:,? |-)\1(?![\p{L}\d#])/iu.test(line.text);
+  const candidates = lines.filter((line) => !line.row?.isAmbiguous || !isVocalise(line));
+  const symbols = candidates.flatMap(listLineChords);
+  const counts = countBy(symbols, getChordStyle);
+  const distinctCounts = countBy([...new Set(symbols)], getChordStyle);
+  const isSongChord = (symbol: string): boolean => {
+    const style = getChordStyle(symbol);
+    return distinctCounts[style] > 1 && counts[style] / symbols.length >= MIN_STYLE_RATIO;
+  };
+
+  return lines.map((line) => {
+    if (!line.row?.isAmbiguous) return line;
+    const isChordRow =
+      !isVocalise(line) && listLineChords(line).filter(isWordLikeChord).some(isSongChord);
+    return isChordRow ? line : { kind: 'lyric', text: line.text };
+  });
+}
+
+function getChordStyle(symbol: string): 'lowercase' | 'syllable' | 'letter' {
+  if (symbol === symbol.toLowerCase()) return 'lowercase';
+  return /^(?:do|r[eé]|mi|fa(?!dd|ug)|sol|la|si|[a-h][#b]?(?:mi(?!n)|[ie]?s(?!us)|o))/i.test(symbol)
+    ? 'syllable'
+    : 'letter';
+}
+
+/** Adds to each staff its empty strings, and the chord names above it, which must stay aligned. */
+function extendTabStaves(sourceLines: ClassifiedLine[]): ClassifiedLine[] {
+  const lines = [...sourceLines];
+  const isStaffLine = (line?: ClassifiedLine): boolean =>
+    line?.kind === 'tab' && !line.chartLines && line.text.includes('--');
+  const isStaffPart = ({ kind, text }: ClassifiedLine): boolean =>
+    kind === 'lyric' && !/\p{L}{3}|\[/u.test(text);
+
+  lines.forEach((line, index) => {
+    if (isStaffPart(line) && isStaffLine(lines[index - 1])) {
+      lines[index] = { kind: 'tab', text: line.text };
+    }
+  });
+  for (const [index, line] of [...lines.entries()].reverse()) {
+    if ((isStaffPart(line) || line.row?.label === null) && isStaffLine(lines[index + 1])) {
+      lines[index] = { kind: 'tab', text: line.text };
+    }
+  }
+  return lines;
+}
+
+function applyOverride(line: ClassifiedLine, kind?: 'chords' | 'lyric'): ClassifiedLine {
+  if (!kind || kind === line.kind || line.kind === 'blank') return line;
+  const { text } = line;
+  return kind === 'chords' ? { kind, text, row: tokenizeChordRow(text) } : { kind, text };
+}

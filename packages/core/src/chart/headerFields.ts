@@ -1,0 +1,71 @@
+import { parseKey } from '../chords';
+import { createDirective } from './directives';
+import { parseCapo } from './metadata';
+import type { DirectiveLine } from './model';
+
+const DIRECTIVE_BY_FIELD: [RegExp, string][] = [
+  [/^(?:title|song|song (?:title|name)|titel|titre|t[ií]tulo|titolo|canci[oó]n)$/, 'title'],
+  [/^(?:artist[ae]?|band|group|grupo|interpret|int[eé]rprete|performed by|by)$/, 'artist'],
+  [/^(?:key|tonart|tono|tom|tonalidad|tonalit[eéà])$/, 'key'],
+  [/^(?:transposed ?key|in)$/, 'transposed_key'],
+  [/^(?:tempo|bpm)$/, 'tempo'],
+  [/^(?:time|time signature|meter)$/, 'time'],
+  [/^(?:tags?|topics?|keywords?)$/, 'tag'],
+  [/^ccli(?: ?#| number)?$/, 'ccli'],
+];
+const SELF_NAMED_FIELD = /^(?:duration|copyright|album|author|book|flow|\w+ (?:key|capo))$/;
+const FIELD = /^(\p{L}[\p{L} #]{0,19})[:=](.*)$/u;
+const KEY_SENTENCE = /^\(?key(?: of| -)? (\S{1,5}(?: m[a-z]{2,4})?)\)?$/i;
+const CAPO_MENTION =
+  /\b(?:[ck]apo(?:ed|traste)?|cejilla)[ :=.-]{0,4}(?:(?:on|at|in|en|the|el|fret|traste) ){0,3}(\w+)(?: (?:fret|bund|traste))?/i;
+const MAX_CAPO_LINE_LENGTH = 80;
+
+const DIRECTIVE_BY_SERVICE_LINE: [RegExp, string][] = [
+  [/^CCLI[ -](?:Song|Lied)\D{0,10}(\d+)$/i, 'ccli'],
+  [/^CCLI[ -]Li[cz]en\D{0,12}(\d+)$/i, 'ccli_license'],
+  [/^(?:(?:copyright )?©|(?:copyright(?: \(c\))?|\(c\))(?= \d{4}))(.+)$/i, 'copyright'],
+  [/^(?=.{0,200}www\.ccli\.)(.+)$/, 'footer'],
+  [/^TRANSPOSE KEY ([+-]?\d+)$/, 'transpose'],
+  [/^REDEFINE KEY ([+-]?\d+)$/, 'x_redefine_key'],
+  [/^\{{0,2}COLUMN_BREAK\}{0,2}$/, 'column_break'],
+  [/^\{{0,2}PAGE_BREAK\}{0,2}$/, 'new_page'],
+  [/^\{\{(.+)\}\}$/, 'comment'],
+];
+
+/** Converts a line above the first chord, such as `Key: [G]` or `Capo 3rd fret`, to directives. */
+export function parseHeaderField(line: string): DirectiveLine[] | null {
+  const text = line.trim();
+  const field = parseNamedField(text);
+  return field ? [field] : parseCapoLine(text);
+}
+
+function parseNamedField(text: string): DirectiveLine | null {
+  const [, writtenName = '', writtenValue = ''] =
+    FIELD.exec(text.replace(KEY_SENTENCE, 'Key: $1')) ?? [];
+  const fieldName = writtenName.trim().toLowerCase();
+  const value = writtenValue.trim();
+  if (SELF_NAMED_FIELD.test(fieldName)) return createDirective(fieldName.replace(' ', '_'), value);
+
+  const name = DIRECTIVE_BY_FIELD.find(([pattern]) => pattern.test(fieldName))?.[1];
+  if (!name || (name !== 'title' && CAPO_MENTION.test(value))) return null;
+  return name.endsWith('key') && value && !parseKey(value) ? null : createDirective(name, value);
+}
+
+function parseCapoLine(text: string): DirectiveLine[] | null {
+  const mention = text.length <= MAX_CAPO_LINE_LENGTH ? CAPO_MENTION.exec(text) : null;
+  const fret = mention?.[1] ? parseCapo(mention[1]) : null;
+  if (!mention || fret === null || /\bda capo/i.test(text)) return null;
+  const capo = createDirective('capo', String(fret));
+  const hasOtherWords = /[\p{L}\d]/u.test(text.replace(mention[0], ''));
+  return hasOtherWords ? [capo, createDirective('comment', text)] : [capo];
+}
+
+/** Converts a line of a SongSelect footer, or one of Planning Center's codes, to a directive. */
+export function parseServiceLine(line: string): DirectiveLine | null {
+  const text = line.trim();
+  for (const [pattern, name] of DIRECTIVE_BY_SERVICE_LINE) {
+    const match = pattern.exec(text);
+    if (match) return createDirective(name, match[1]?.trim());
+  }
+  return null;
+}

@@ -1,0 +1,3 @@
+export * from './decodeText';
+export * from './importResult';
+export * from './textFile';
