@@ -1,6 +1,8 @@
+import { splitChord } from '../chords/chord';
 import {
   findBracketChords,
   findCommentChords,
+  isChordLike,
   isWordLikeChord,
   type Token,
   tokenizeChords,
@@ -17,7 +19,7 @@ export interface ChordRow {
 }
 
 const MIN_CHORD_RATIO = 0.7;
-const GROUP = /\[[^[\]]{0,80}\]|(?<!\S)\([^()[\]]{1,80}\)/g;
+const GROUP = /\[[^[\]]{0,80}\]|\([^()[\]]{1,80}\)/g;
 const PLAYING_CUE =
   /^\W?(?:riff|fill|lick|stop|hold|pause|mute|repeat|times|twice|bars?|rit|fade|etc|bis|veces|volte)\d?\W{0,3}$/i;
 const TUNING =
@@ -28,7 +30,9 @@ export function parseChordRow(text: string): ChordRow | null {
   if (hasThreeWordsInSequence(text) || TUNING.test(text)) return null;
   const row = tokenizeChordRow(text);
   const chordCount = row.tokens.filter(({ kind }) => kind === 'chord' || kind === 'noChord').length;
-  const wordCount = row.tokens.filter(({ kind }) => kind === 'word').length;
+  const wordCount = row.tokens.filter(
+    (token) => token.kind === 'word' && !isChordLike(token.text),
+  ).length;
   return chordCount > 0 && chordCount / (chordCount + wordCount) >= MIN_CHORD_RATIO ? row : null;
 }
 
@@ -43,26 +47,44 @@ function hasThreeWordsInSequence(text: string): boolean {
 export function tokenizeChordRow(text: string): ChordRow {
   const heading = parseLeadingLabel(text) ?? parseLeadingKeyword(text);
   const chordText = heading ? ' '.repeat(heading.end) + text.slice(heading.end) : text;
+  const tokens = tokenizeWithGroups(chordText);
+  return { label: heading?.label ?? null, tokens, isAmbiguous: isAmbiguous(tokens, chordText) };
+}
 
-  // A remark in parentheses and anything in brackets is one token, left out of the ratio.
+/** Tokenizes `text` with each bracket, and each remark in parentheses, as one `mark`. */
+export function tokenizeWithGroups(text: string): Token[] {
   const groups: Token[] = [];
-  const ungroupedText = chordText.replace(GROUP, (group, start: number) => {
-    if (group[0] === '(' && tokenizeChords(group).every(({ kind }) => kind !== 'word'))
-      return group;
+  const ungroupedText = text.replace(GROUP, (group, start: number) => {
+    if (group[0] === '(' && !isRemark(group, text[start - 1])) return group;
     groups.push({ kind: 'mark', text: group, start });
     return ' '.repeat(group.length);
   });
-  const tokens = tokenizeChords(ungroupedText)
-    .map((token): Token => (PLAYING_CUE.test(token.text) ? { ...token, kind: 'mark' } : token))
+  return tokenizeChords(ungroupedText)
+    .filter((token) => token.text !== ',')
+    .map(reclassifyToken)
     .concat(groups)
     .sort((first, second) => first.start - second.start);
+}
 
-  return { label: heading?.label ?? null, tokens, isAmbiguous: isAmbiguous(tokens, chordText) };
+/** Tells `(let ring)` from optional chords, `(G C)`, and from the suffix of `G(add9)`. */
+function isRemark(group: string, previousCharacter = ' '): boolean {
+  if (previousCharacter !== ' ' && !group.includes(' ') && splitChord(`C${group}`)) return false;
+  return tokenizeChords(group).some(({ kind }) => kind === 'word');
+}
+
+/** Leaves a cue such as `hold` out of the ratio, and reads the `as` of `as before` as a word. */
+function reclassifyToken(token: Token, index: number, tokens: Token[]): Token {
+  if (token.kind === 'word')
+    return PLAYING_CUE.test(token.text) ? { ...token, kind: 'mark' } : token;
+  const isBesideWord = tokens[index - 1]?.kind === 'word' || tokens[index + 1]?.kind === 'word';
+  const isWord = isBesideWord && /^[a-z]/.test(token.text) && isWordLikeChord(token.text);
+  return token.kind === 'chord' && isWord ? { ...token, kind: 'word' } : token;
 }
 
 function isAmbiguous(tokens: Token[], text: string): boolean {
   if (tokens.some(({ kind }) => kind === 'bar' || kind === 'noChord')) return false;
   const symbols = tokens.filter(({ kind }) => kind === 'chord').map((token) => token.text);
+  if (/^Hm[,.!…]/.test(text)) return symbols.every((symbol) => symbol.startsWith('Hm'));
   // Beside a word, A and E are more likely an article or a conjunction than a chord.
   if (!symbols.every((symbol) => isWordLikeChord(symbol) || /^(?:A|E|Am)$/.test(symbol))) {
     return false;

@@ -1,8 +1,10 @@
 import { countBy } from 'es-toolkit';
 
-import { isWordLikeChord } from '../chords/tokens';
+import { parseChord } from '../chords';
+import { findCommentChords, isWordLikeChord } from '../chords/tokens';
 import { type ChordRow, parseChordRow, tokenizeChordRow } from './chordRow';
 import { collectChords } from './chordSymbols';
+import { createDirective } from './directives';
 import { parseHeaderField, parseServiceLine } from './headerFields';
 import { removeMarkup } from './markup';
 import type { ChartLine } from './model';
@@ -30,6 +32,7 @@ const TAB_WIDTH = 8;
 const SITE_MARKUP_AND_INVISIBLES = /\[\/?(?:ch|tab)\]|[\u00ad\u200b\u2060\ufeff]/g;
 const UNUSUAL_SPACES = /[\u00a0\u2000-\u200a\u202f]/g;
 const CONTROL_CHARACTERS = /[^\P{Cc}\s\u0085]/gu;
+const ENCLOSED_WORD = /[(<]([^\s()<>]{1,12})[)>]/g;
 /** The share of a song's chords from which a style of word-like chords counts as its own. */
 const MIN_STYLE_RATIO = 0.25;
 
@@ -40,18 +43,14 @@ export function classifyLines(text: string, overrides: LineOverrides = {}): Clas
     .replace(SITE_MARKUP_AND_INVISIBLES, '')
     .replace(CONTROL_CHARACTERS, '')
     .replace(UNUSUAL_SPACES, ' ');
-  let isInHeader = true;
-  const lines = parseSourceLines(splitLines(cleanText), expandTabs).map((line): ClassifiedLine => {
-    if (typeof line !== 'string') return { kind: line.type, text: line.text, chartLines: [line] };
-    const chartLines = isInHeader ? parseHeaderField(line) : null;
-    if (chartLines) return { kind: 'directive', text: line, chartLines };
-    const classifiedLine = classifyLine(line);
-    isInHeader &&= listLineChords(classifiedLine).length === 0;
-    return classifiedLine;
-  });
-  return extendTabStaves(resolveAmbiguousRows(lines)).map((line, index) =>
-    applyOverride(line, overrides[index]),
+  const lines = parseSourceLines(splitLines(cleanText), expandTabs).map((line): ClassifiedLine =>
+    typeof line === 'string'
+      ? classifyLine(line)
+      : { kind: line.type, text: line.text, chartLines: [line] },
   );
+  return convertHeaderFields(extendTabStaves(resolveAmbiguousRows(lines)))
+    .map(convertPlayingInstruction)
+    .map((line, index) => applyOverride(line, overrides[index]));
 }
 
 function expandTabs(text: string): string {
@@ -67,7 +66,43 @@ function classifyLine(text: string): ClassifiedLine {
   const plainText = removeMarkup(text);
   if (parseSectionLabel(plainText) !== null) return { kind: 'label', text: plainText };
   const row = parseChordRow(plainText);
-  return row ? { kind: 'chords', text: plainText, row } : { kind: 'lyric', text };
+  return row
+    ? { kind: 'chords', text: plainText, row }
+    : { kind: 'lyric', text: bracketChords(text) };
+}
+
+/** Rewrites chords that are inline in other brackets, as in `(G)Row (C)on`, to ChordPro's. */
+function bracketChords(text: string): string {
+  if (text.includes('[') || !(text.includes('(') || text.includes('<'))) return text;
+  const result = text.replace(ENCLOSED_WORD, (match, symbol: string) =>
+    parseChord(symbol) && !isWordLikeChord(symbol) ? `[${symbol}]` : match,
+  );
+  return /\]\p{L}/u.test(result) || result.indexOf('[') < result.lastIndexOf('[') ? result : text;
+}
+
+function convertHeaderFields(lines: ClassifiedLine[]): ClassifiedLine[] {
+  let isInHeader = true;
+  return lines.map((line) => {
+    const chartLines = isInHeader && !line.chartLines ? parseHeaderField(line.text) : null;
+    if (chartLines) return { kind: 'directive', text: line.text, chartLines };
+    isInHeader &&= listLineChords(line).length === 0;
+    return line;
+  });
+}
+
+/** Makes prose that names chords, such as `End on Em`, a comment, so that they transpose. */
+function convertPlayingInstruction(
+  line: ClassifiedLine,
+  index: number,
+  lines: ClassifiedLine[],
+): ClassifiedLine {
+  const { kind, text } = line;
+  if (kind !== 'lyric' || text.includes('[') || lines[index - 1]?.row) return line;
+  const namesChords = findCommentChords(text).some(
+    (token) => !isWordLikeChord(token.text) && !/^\W?(?:[A-H]|Am|Hm)[)!?']*$/.test(token.text),
+  );
+  if (!namesChords) return line;
+  return { kind: 'directive', text, chartLines: [createDirective('comment', text.trim())] };
 }
 
 /** Returns the chords of a chord line, or the inline chords of a lyric. */

@@ -1,6 +1,9 @@
 import { isNashvilleNumber } from '../chords/chord';
-import { type Token, tokenizeChords } from '../chords/tokens';
+import type { Token } from '../chords/tokens';
+import { tokenizeWithGroups } from './chordRow';
 import type { Grid, GridBar } from './model';
+
+const CHORD_BRACKET = /\[(?!\*)([^[\]]*)\]/g;
 
 export function isChordToken({ kind, text }: Token): boolean {
   return kind === 'chord' || kind === 'noChord' || isNashvilleNumber(text);
@@ -10,12 +13,13 @@ export function isChordToken({ kind, text }: Token): boolean {
 export function parseGrid(text: string): Grid {
   const barLines: string[] = [];
   const groups: Token[][] = [[]];
-  for (const token of tokenizeChords(text)) {
+  for (const token of tokenizeWithGroups(text.replace(CHORD_BRACKET, ' $1 '))) {
     if (token.kind === 'bar') {
       barLines.push(token.text);
       groups.push([]);
     } else {
-      groups.at(-1)?.push(token);
+      const isAnnotation = token.text.startsWith('[*');
+      groups.at(-1)?.push(isAnnotation ? { ...token, text: token.text.slice(2, -1) } : token);
     }
   }
 

@@ -17,7 +17,9 @@ const SELF_NAMED_FIELD = /^(?:duration|copyright|album|author|book|flow|\w+ (?:k
 const FIELD = /^(\p{L}[\p{L} #]{0,19})[:=](.*)$/u;
 const KEY_SENTENCE = /^\(?key(?: of| -)? (\S{1,5}(?: m[a-z]{2,4})?)\)?$/i;
 const CAPO_MENTION =
-  /\b(?:[ck]apo(?:ed|traste)?|cejilla)[ :=.-]{0,4}(?:(?:on|at|in|en|the|el|fret|traste) ){0,3}(\w+)(?: (?:fret|bund|traste))?/i;
+  /\b(?:[ck]app?o(?:ed|traste)?|cejilla)[ :=.-]{0,4}(?:(?:on|at|in|en|the|el|fret|traste) ){0,3}(\w+)(?: (?:fret|bund|traste))?/i;
+/** Restates what the reader's capo label says, and would be wrong after transposing. */
+const KEY_MENTION = /(?:play(?:ed)? in|key of) [A-H][#b]?m?(?!\w)/gi;
 const MAX_CAPO_LINE_LENGTH = 80;
 
 const DIRECTIVE_BY_SERVICE_LINE: [RegExp, string][] = [
@@ -56,7 +58,7 @@ function parseCapoLine(text: string): DirectiveLine[] | null {
   const fret = mention?.[1] ? parseCapo(mention[1]) : null;
   if (!mention || fret === null || /\bda capo/i.test(text)) return null;
   const capo = createDirective('capo', String(fret));
-  const hasOtherWords = /[\p{L}\d]/u.test(text.replace(mention[0], ''));
+  const hasOtherWords = /[\p{L}\d]/u.test(text.replace(mention[0], '').replace(KEY_MENTION, ''));
   return hasOtherWords ? [capo, createDirective('comment', text)] : [capo];
 }
 

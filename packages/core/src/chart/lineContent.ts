@@ -1,22 +1,23 @@
 import { isKnownChord } from '../chords';
-import { type Token, tokenizeChords } from '../chords/tokens';
+import { isChordLike, type Token, tokenizeChords } from '../chords/tokens';
 import { tokenizeChordRow } from './chordRow';
 import { isChordToken, parseGrid } from './grid';
 import { removeMarkup } from './markup';
-import { createChordSegments, isChordLike, mergeChordRow } from './mergeChordRow';
+import { createChordSegments, mergeChordRow } from './mergeChordRow';
 import type { ChartLine, LineContent, Segment } from './model';
 import { formatSegments, joinLyrics, parseSegments } from './segments';
 
 const BAR_LINE = /[|‖𝄆𝄇]/u;
+const HORIZONTAL_RULE = /^[-=*_~¬—─]{3,}$/;
 const REPEAT_COUNT = /^\(?(?:x\d|\dx)/i;
 
 /** Returns what the reader sees for a line with inline chords: a lyric or a grid. */
 export function readLyricLine(sourceSegments: Segment[]): LineContent {
   const text = removeMarkup(formatSegments(sourceSegments)).trim();
-  if (text === '') return { type: 'blank' };
+  if (text === '' || HORIZONTAL_RULE.test(text)) return { type: 'blank' };
   const segments = parseSegments(text);
   if (BAR_LINE.test(text) && !hasBarredLyric(text, segments)) {
-    const grid = parseGrid(text.replaceAll('[*', '['));
+    const grid = parseGrid(text);
     if (grid.bars.length > 0) return { type: 'grid', ...grid };
   }
   return { type: 'lyric', segments: segments.map(readSegment) };
@@ -68,5 +69,5 @@ export function readComment(value: string): LineContent | null {
     )
     .replace(/\s+/g, ' ')
     .trim();
-  return /^[-=*_ ]*$/.test(text) ? null : { type: 'comment', text };
+  return text === '' || HORIZONTAL_RULE.test(text) ? null : { type: 'comment', text };
 }

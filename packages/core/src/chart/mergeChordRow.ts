@@ -1,14 +1,9 @@
-import type { Token } from '../chords/tokens';
+import { isChordLike, type Token } from '../chords/tokens';
 import type { Segment } from './model';
 import { createSegment, createTextSegment } from './segments';
 
 /** Fills a word where the chord above it is wider than its syllable, so that it can be removed. */
 export const WORD_PADDING = '·';
-
-/** Tells a mistyped chord, such as `Camj7` or `Dd`, from a word, such as `Fade` or `D.C.` */
-export function isChordLike(text: string): boolean {
-  return /^[A-H](?:[a-z]?$|[a-z]{0,4}[#\d/])/.test(text);
-}
 
 /** Returns what a token of a chord line becomes between ChordPro's brackets. */
 export function getBracketContent({ kind, text }: Token): string {

@@ -1,4 +1,4 @@
-import { inferKey, type Key, parseKey, transposeKey } from '../chords';
+import { inferKey, isKnownChord, type Key, parseKey, transposeKey } from '../chords';
 import { scoreKeyFit } from '../chords/keyInference';
 import { CAPO_RANGE } from '../library/limits';
 import { collectChords } from './chordSymbols';
@@ -39,7 +39,7 @@ export function parseTransposition(value: string): number {
 
 export function hasChords(line: ChartLine): boolean {
   if (line.type !== 'lyric') return line.type === 'chords';
-  return line.segments.some((segment) => segment.chord !== null);
+  return line.segments.some(({ chord }) => chord !== null && isKnownChord(chord));
 }
 
 /** Counts the lines before the first chord. A `{key}` or `{transpose}` after them is a key change. */

@@ -1,6 +1,7 @@
 import { partition } from 'es-toolkit';
 
 import type { Notation } from '../chords';
+import { findCommentChords } from '../chords/tokens';
 import { parseContentLine } from './chordPro';
 import type { ChordRow } from './chordRow';
 import { createChart } from './chordSymbols';
@@ -103,9 +104,9 @@ function appendToBlock(lines: ChartLine[], name: 'tab' | 'grid', line: ChartLine
   lines.push(line, createDirective(`end_of_${name}`));
 }
 
-/** A comment reads as a heading only if it names a known section; any other heading is bracketed. */
+/** A comment reads as a heading only if it names a known section; any other stays plain text. */
 function createHeading(label: string): ChartLine {
-  if (parseCommentLabel(label) === null) {
+  if (parseCommentLabel(label) === null && findCommentChords(label).length === 0) {
     const heading = [`${label}:`, `[${label}]`].find((text) => parseSectionLabel(text) !== null);
     if (heading) return { type: 'lyric', segments: parseSegments(heading) };
   }

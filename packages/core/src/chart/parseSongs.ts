@@ -53,7 +53,10 @@ const CREDIT_PREFIX = /^(?:(?:words|music|lyrics|and|&) ){0,3}by:? /i;
 /** Reads each song in chart text of either format. Throws `SongTooLargeError`. */
 export function parseSongs(text: string, options: ParseSongOptions = {}): ParsedSong[] {
   return splitSongs(text).map(({ songText, firstLineIndex }) => {
-    const overrides = mapKeys(options.overrides ?? {}, (_kind, index) => index - firstLineIndex);
+    const overrides = mapKeys(
+      options.overrides ?? {},
+      (_kind, index) => Number(index) - firstLineIndex,
+    );
     return parseSong(songText, { ...options, overrides });
   });
 }

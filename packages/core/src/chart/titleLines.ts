@@ -1,14 +1,19 @@
 import { takeWhile } from 'es-toolkit';
 
-import { normalizeSearchText } from '../library/searchText';
+import { getStartedBlock } from './directives';
 import { getPlainLyric } from './lineContent';
 import { countHeaderLines, hasChords } from './metadata';
 import type { ChartLine } from './model';
 import { parseCommentLabel, parseSectionLabel } from './sectionLabel';
+import {
+  createTitleScorer,
+  isInFileTitle,
+  orderNames,
+  type SongNames,
+  splitTitle,
+} from './songNames';
 
-export interface TitleLines {
-  title: string;
-  artist: string | null;
+export interface TitleLines extends SongNames {
   /** The lines that title and artist were read from. */
   lines: ChartLine[];
 }
@@ -16,40 +21,38 @@ export interface TitleLines {
 const MAX_TITLE_LINE_LENGTH = 100;
 const MAX_TITLE_WORD_COUNT = 12;
 const MAX_LOWERCASE_ARTIST_WORD_COUNT = 3;
-const MIN_MATCH_LENGTH = 4;
+/** Addresses, mail headers, file names, labeled values and transcribers' notes. */
 const NOT_A_NAME =
-  /@|www\.|https?:|\.(?:com|net|org)\b|^(?:from|date|to|subject|notes?):|\b(?:tuning|tabbed|transcribed|standard)\b|^chords\b|[:,=]$| = /i;
+  /@|www\.|https?:|\.(?:com|net|org|crd|txt)\b|^\W?(?:from|date|to|subject|notes?|strum\w*):|\b(?:tuning|tabbed|transcribed|standard)\b|^chords\b|[:,=]$| = /i;
 const BYLINE = /^(?:(?:words|music|lyrics|written|performed|recorded|as|and|&) ){0,3}by:? (.+)/i;
-const TITLE_SUFFIX = /[ -]+\(?(?:(?:guitar|ukulele) )?(?:chords|tabs?|lyrics|acordes)\)?$/i;
-const OBJECT_OF_BY = /^(?:me|you|my|your|our|us|him|her|now|day|one|step|side)\b/i;
 
-/**
- * Finds the title and artist in the plain lines at the top of a chart.
- * `fileTitle` settles which line, and which side of `A - B`, is the title.
- */
+/** Finds the title and artist in the plain lines at the top of a chart. */
 export function findTitleLines(lines: ChartLine[], fileTitle: string): TitleLines | null {
   const header = takeWhile(lines.slice(0, countHeaderLines(lines)), (line) => !isMusic(line));
   const textLines = header.filter((line) => getText(line) !== '');
   const [firstLine] = textLines;
   if (!firstLine) return null;
 
-  const titleLine = isSetApart(firstLine, lines)
-    ? firstLine
-    : textLines.find((line) => lines.some(hasChords) && matchesFileTitle(line, fileTitle));
+  const scoreTitle = createTitleScorer(fileTitle, lines.slice(header.length));
+  const isCorroborated = (line: ChartLine): boolean =>
+    isName(getText(line), MAX_TITLE_WORD_COUNT) &&
+    isInFileTitle(splitTitle(getText(line), scoreTitle).title, fileTitle);
+  const laterCandidates = header.length < lines.length ? textLines : [];
+  const titleLine = isSetApart(firstLine, lines) ? firstLine : laterCandidates.find(isCorroborated);
   if (!titleLine) return null;
 
-  const { title, artist } = splitTitle(getText(titleLine), fileTitle);
+  const names = splitTitle(getText(titleLine), scoreTitle);
   const nextLine = textLines[textLines.indexOf(titleLine) + 1];
-  if (artist || !nextLine) return { title, artist, lines: [titleLine] };
+  if (names.artist || !nextLine) return { ...names, lines: [titleLine] };
 
   const isAdjacent = lines[lines.indexOf(titleLine) + 1] === nextLine;
-  const nextArtist = readArtist(getText(nextLine), isAdjacent && isSetApart(nextLine, lines));
-  return { title, artist: nextArtist, lines: nextArtist ? [titleLine, nextLine] : [titleLine] };
+  const artist = readArtist(getText(nextLine), isAdjacent && isSetApart(nextLine, lines));
+  if (!artist) return { ...names, lines: [titleLine] };
+  return { ...orderNames(names.title, artist, scoreTitle), lines: [titleLine, nextLine] };
 }
 
 function isMusic(line: ChartLine): boolean {
-  if (line.type === 'directive') return line.name.startsWith('start_of_') || isHeading(line);
-  return isHeading(line);
+  return isHeading(line) || (line.type === 'directive' && getStartedBlock(line) !== null);
 }
 
 function isHeading(line: ChartLine): boolean {
@@ -87,49 +90,6 @@ function isSetApart(line: ChartLine, lines: ChartLine[]): boolean {
   const touchesChords = laterLines[0] !== undefined && hasChords(laterLines[0]);
   const isShortParagraph = paragraph.length <= (isOnlyLyrics ? 0 : 1);
   return (isShortParagraph && !touchesChords) || (isTitleCase(text) && /\p{Ll}/u.test(text));
-}
-
-function toComparable(text: string): string {
-  return normalizeSearchText(text).replace(/^the /, '').replaceAll(' ', '');
-}
-
-function isInFileTitle(text: string, fileTitle: string): boolean {
-  const [name, fileName] = [toComparable(text), toComparable(fileTitle)];
-  if (Math.min(name.length, fileName.length) < MIN_MATCH_LENGTH) return name === fileName;
-  return fileName.includes(name) || name.includes(fileName);
-}
-
-function matchesFileTitle(line: ChartLine, fileTitle: string): boolean {
-  const text = getText(line);
-  return (
-    isName(text, MAX_TITLE_WORD_COUNT) &&
-    isInFileTitle(splitTitle(text, fileTitle).title, fileTitle)
-  );
-}
-
-/** Splits `Title by Artist`, `Title - Artist` or `Artist - Title`. */
-function splitTitle(text: string, fileTitle: string): Omit<TitleLines, 'lines'> {
-  const dashParts = /^(.+?) [-–—]{1,2} ?(?:by:? )?(.+)$/i.exec(text);
-  const [, left, right] = dashParts ?? /^(.+) by:? (.+)$/i.exec(text) ?? [];
-  if (!left || !right) return { title: cleanTitle(text), artist: null };
-
-  const [hasLeft, hasRight] = [left, right].map((part) =>
-    isInFileTitle(cleanTitle(part), fileTitle),
-  );
-  if (dashParts && (TITLE_SUFFIX.test(right) || (hasRight && !hasLeft))) {
-    return { title: cleanTitle(right), artist: left };
-  }
-  const isByline = / by:? \P{Ll}/u.test(text) && !OBJECT_OF_BY.test(right);
-  return dashParts || isByline || (hasLeft && !hasRight)
-    ? { title: cleanTitle(left), artist: right }
-    : { title: cleanTitle(text), artist: null };
-}
-
-function cleanTitle(text: string): string {
-  return text
-    .replace(/,$/, '')
-    .replace(TITLE_SUFFIX, '')
-    .replace(/^["“]([^"”]+)["”]/, '$1');
 }
 
 function readArtist(text: string, isBelowTitle: boolean): string | null {

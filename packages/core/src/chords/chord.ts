@@ -12,6 +12,7 @@ export interface ChordSpelling {
   opening: string;
   root: string;
   suffix: string;
+  /** Also the `add` of `CaddD`, whose added note transposes as a bass does. */
   slash: string;
   bass: string;
   closing: string;
@@ -22,20 +23,21 @@ export type ChordQuality = 'major' | 'minor' | 'diminished';
 /** Bounds the cost of matching a symbol. */
 export const MAX_CHORD_LENGTH = 32;
 
-const ACCIDENTAL = '##|bb|[#b♯♭]';
+const ACCIDENTAL = '##|bb|[#b♯♭]|sharp|flat';
 const SYLLABLE = '[Dd]o|[Rr][eé]|[Mm]i|[Ff]a|[Ss]ol|[Ll]a|[Ss]i|DO|R[EÉ]|MI|FA|SOL|LA|SI';
-const NOTE = `(?:${SYLLABLE})(?:${ACCIDENTAL})?|[AEae]s|[A-Ha-h](?:${ACCIDENTAL}|[ie]s)?`;
+const NOTE = `(?:${SYLLABLE})(?:${ACCIDENTAL})?|[AEae]s|[A-Ha-h](?:${ACCIDENTAL}|es|(?<![BbHh])is)?`;
 const SUFFIX_PART = [
-  '[Mm]aj|MAJ|[Mm]a(?=\\d)|j(?=7)|[Mm]in|MIN|mi|moll|dur|[mM]',
-  '[Dd]im|DIM|[Aa]ug|AUG|[Ss]us|SUS|[Aa]dd|ADD|alt|(?:no|omit)(?= ?\\d)',
+  '[Mm][Aa][Jj]|[Mm]a(?=\\d)|j(?=7)|[Mm]in|MIN|mi|moll|dur|m(?!m(?!a))|M(?!M)',
+  '[Dd]im|DIM|[Aa]ug|AUG|[Ss]us|SUS|s(?=[24])|[Aa]dd|ADD|alt|(?:no|omit)(?= ?\\d)',
   '1[13]|[2-9]|(?<=3)rd|(?<=[4-9])th',
   '[#b♯♭](?=\\d)|(?<=\\d)[#b♯♭](?!\\d)',
   '/(?=[#b+-]?\\d|maj|add|sus)|(?<=\\d),(?=[#b\\d])',
   ' (?=\\(?(?:add|sus|no|[#b]?\\d))',
   '[-+°ºøØΔ∆^()]',
 ].join('|');
+const DIMINISHED_SIGN = '(?:(?<=[A-H#b])o)?';
 const CHORD = new RegExp(
-  `^(\\(?)(${NOTE})(o?(?:${SUFFIX_PART})*?)(?:( ?/ ?)(${NOTE}))?([)*'’†!?]*)$`,
+  `^(\\(?)(${NOTE})(${DIMINISHED_SIGN}(?:${SUFFIX_PART})*?)(?:( ?/ ?|add(?=[A-H]))(${NOTE}))?([)*'’†!?]*)$`,
 );
 const NO_CHORD = /^\(?(?:N\.? ?C\.?|N\/C|n\.c\.?|[Nn]o [Cc]hords?|[Tt]acet)\)?$/;
 const NASHVILLE_NUMBER = new RegExp(`^\\(?[#b]?[1-7]o?(?:${SUFFIX_PART})*(?:/[#b]?1)?\\)?$`);
@@ -48,8 +50,8 @@ const NOTE_BY_NAME: Record<string, Note> = {
 };
 // prettier-ignore
 const FIFTHS_BY_ACCIDENTAL: Record<string, number> = {
-  '#': 7, '♯': 7, is: 7, '##': 14,
-  b: -7, '♭': -7, es: -7, s: -7, bb: -14,
+  '#': 7, '♯': 7, is: 7, sharp: 7, '##': 14,
+  b: -7, '♭': -7, es: -7, s: -7, flat: -7, bb: -14,
 };
 const GERMAN_B: Note = -2;
 
@@ -95,11 +97,17 @@ export function parseNoteName(noteName: string, notation: Notation): Note {
 export function parseChord(symbol: string, notation: Notation = 'letter'): Chord | null {
   const spelling = splitChord(symbol);
   if (!spelling) return null;
+  // German and Polish charts write a minor chord as a lowercase letter.
+  const isImpliedMinor = notation === 'german' && isLowercaseMinor(spelling);
   return {
     root: parseNoteName(spelling.root, notation),
-    suffix: spelling.suffix,
+    suffix: isImpliedMinor ? `m${spelling.suffix}` : spelling.suffix,
     bass: spelling.bass ? parseNoteName(spelling.bass, notation) : null,
   };
+}
+
+export function isLowercaseMinor({ root, suffix }: ChordSpelling): boolean {
+  return root[0] !== root[0]?.toUpperCase() && !isSolfegeName(root) && /^\d*$/.test(suffix);
 }
 
 export function getChordQuality(suffix: string): ChordQuality {

@@ -19,16 +19,17 @@ const MINOR_PROFILE: KeyProfile = {
   minor:      [12, -6, -1, -6, -6,  7, -6,  5, -6, -6, -3, -6],
   diminished: [ 0,  0,  4,  0,  0,  0,  2,  0,  0,  2,  0,  2],
 };
-/** Added for opening on the tonic, and again for closing on it; on the scale of the profiles. */
-const TONIC_BOUNDARY_BONUS = 0.9;
+/** Added for opening or closing on the tonic; on the scale of the profiles. */
+const FIRST_CHORD_BONUS = 2.3;
+const LAST_CHORD_BONUS = 1;
 
 interface Triad {
   pitchClass: number;
   quality: ChordQuality;
   /** The share of the song's chords, 0 to 1. */
   frequency: number;
-  /** How many of the song's first and last chords are this one, 0 to 2. */
-  boundaryCount: number;
+  /** What a key gains from having this chord as its tonic. */
+  tonicBonus: number;
 }
 
 function countTriads(symbols: string[], notation: Notation): Triad[] {
@@ -43,7 +44,9 @@ function countTriads(symbols: string[], notation: Notation): Triad[] {
       pitchClass: getPitchClass(chord.root),
       quality: getChordQuality(chord.suffix),
       frequency: count / symbols.length,
-      boundaryCount: Number(symbol === symbols[0]) + Number(symbol === symbols.at(-1)),
+      tonicBonus:
+        (symbol === symbols[0] ? FIRST_CHORD_BONUS : 0) +
+        (symbol === symbols.at(-1) ? LAST_CHORD_BONUS : 0),
     });
   });
   return triads;
@@ -53,10 +56,10 @@ function scoreTriads(triads: Triad[], tonicPitchClass: number, isMinor: boolean)
   const profile = isMinor ? MINOR_PROFILE : MAJOR_PROFILE;
   const tonicQuality = isMinor ? 'minor' : 'major';
   let score = 0;
-  for (const { pitchClass, quality, frequency, boundaryCount } of triads) {
+  for (const { pitchClass, quality, frequency, tonicBonus } of triads) {
     const degree = (pitchClass - tonicPitchClass + 12) % 12;
     score += frequency * (profile[quality][degree] ?? 0);
-    if (degree === 0 && quality === tonicQuality) score += boundaryCount * TONIC_BOUNDARY_BONUS;
+    if (degree === 0 && quality === tonicQuality) score += tonicBonus;
   }
   return score;
 }

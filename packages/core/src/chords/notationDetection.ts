@@ -1,4 +1,10 @@
-import { type ChordSpelling, getChordQuality, isSolfegeName, splitChord } from './chord';
+import {
+  type ChordSpelling,
+  getChordQuality,
+  isLowercaseMinor,
+  isSolfegeName,
+  splitChord,
+} from './chord';
 import { inferKey, scoreKeyFit } from './keyInference';
 import type { Notation } from './note';
 
@@ -16,9 +22,12 @@ export function detectNotation(symbols: string[]): Notation {
   if (hasNote('H') || hasNote('h')) return 'german';
   if (hasNote('Bb') || hasNote('B♭') || hasNote('Bes')) return 'letter';
 
-  const hasGermanSpelling = chords.some(
-    ({ root, suffix }) => GERMAN_ACCIDENTAL.test(root) || CZECH_MINOR.test(suffix),
-  );
+  const lowercaseCount = chords.filter(isLowercaseMinor).length;
+  const mixesLetterCase = lowercaseCount > 1 && chords.some(({ root }) => /^[A-G]/.test(root));
+  const hasMinorSuffix = chords.some(({ suffix }) => getChordQuality(suffix) === 'minor');
+  const hasGermanSpelling =
+    (mixesLetterCase && !hasMinorSuffix) ||
+    chords.some(({ root, suffix }) => GERMAN_ACCIDENTAL.test(root) || CZECH_MINOR.test(suffix));
   if (!hasNote('B')) return hasGermanSpelling ? 'german' : 'letter';
   if (!hasGermanSpelling && !isFlatKeyWithB(chords)) return 'letter';
   return scoreNotation(symbols, 'german') > scoreNotation(symbols, 'letter') ? 'german' : 'letter';

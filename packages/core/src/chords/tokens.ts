@@ -10,7 +10,8 @@ export interface Token {
   start: number;
 }
 
-const BAR_OR_WORD = /(:?[|‖𝄆𝄇]+(?::|\.(?!\S)|[12][.>]?(?= ))?)|(?:[^\s|‖𝄆𝄇[\]:]|:(?!\|))+/gu;
+const BAR_OR_WORD =
+  /(:?[|‖𝄆𝄇]+(?::|\.(?!\S)|[12][.>]?(?= ))?)|(?:[^\s|‖𝄆𝄇[\]:]|:(?!\|)|(?<=\b[A-H][#b]?m?\d?) (?=(?:add|sus|maj)\d))+/gu;
 const MARK = /^(?:[^\p{L}\p{N}]+|\(?(?:[x×*] ?\d{1,2}|\d{1,2}[x×]?|x)[.,]?\)?)$/iu;
 /** `D.C.` and `D.S.` are instructions, not pairs of chords. */
 const ABBREVIATION = /^\(?(?:[A-Z]\.){2}|^\(?D\.[CS]\b/;
@@ -36,7 +37,17 @@ function tokenizeWord(text: string, start: number): Token[] {
   if (splitChord(text)) return [{ kind: 'chord', text, start }];
   if (MARK.test(text)) return [{ kind: 'mark', text, start }];
   if (isNoChord(text)) return [{ kind: 'noChord', text, start }];
-  return splitCompound(text, start) ?? [{ kind: 'word', text, start }];
+  return splitCompound(text, start) ?? splitRemark(text, start) ?? [{ kind: 'word', text, start }];
+}
+
+/** Splits a chord from a remark that touches it: `C(hold)`. */
+function splitRemark(text: string, start: number): Token[] | null {
+  const remarkIndex = text.indexOf('(');
+  if (remarkIndex < 1 || !splitChord(text.slice(0, remarkIndex))) return null;
+  return [
+    { kind: 'chord', text: text.slice(0, remarkIndex), start },
+    { kind: 'word', text: text.slice(remarkIndex), start: start + remarkIndex },
+  ];
 }
 
 function splitCompound(text: string, start: number): Token[] | null {
@@ -56,6 +67,11 @@ function splitCompound(text: string, start: number): Token[] | null {
 /** Tells whether a chord symbol is also a word in some language: `a`, `La`, `As`, `Go`, `Ami`. */
 export function isWordLikeChord(symbol: string): boolean {
   return !/[\d#♯♭/+°]|maj|sus|dim|aug|^\(?[A-H]b?(?:m|min|M)?(?!\p{L})/u.test(symbol);
+}
+
+/** Tells a mistyped chord, such as `Camj7` or `Dd`, from a word, such as `Fade` or `Be`. */
+export function isChordLike(text: string): boolean {
+  return /^[A-H](?:[a-z]{0,4}[#\d/]|[b-dgj-m]?$)/.test(text);
 }
 
 const ARTICLE_PHRASE = /^A (?!riff|bass|chord|lick|run|shape|barr?e?\b)\p{L}/iu;
@@ -88,13 +104,19 @@ export function isKnownChord(content: string): boolean {
   );
 }
 
-const INSTRUMENT_SETUP = /\b(?:tun(?:e|ed|ing)|capo|strings?|ladění|stimmung|afinaci[oó]n)/i;
-const CHORD_PREPOSITION = /\b(?:on|over|hold|(?:change|modulates?) to|key of|key:) $/i;
+const POSSIBLE_CHORD =
+  /\b(?:[A-H]|Do|Re|Mi|Fa|Sol|La|Si)b?(?![a-z])|\b[A-HLMRS][a-z]{0,3}(?:m\b|maj|sus|add|dim|m?i?\d)/;
+const UNMISTAKABLE_CHORD = /[#/]|m\d|maj|sus|add|dim/;
+/** Notes in a comment on these subjects do not depend on the key. */
+const FIXED_PITCH_SUBJECT =
+  /\b(?:original|tun(?:e|ed|ing)|capo|strings?|ladění|stimmung|afinaci[oó]n)/i;
+const CHORD_PREPOSITION =
+  /(?:\b(?:on|over|(?:change|modulates?) to|(?:key|bars?) of)|^\(?hold|(?:key|intro|outro|solo) ?[:–-]) +$/i;
 const MAX_PREPOSITION_LENGTH = 16;
 
 /** Returns the chords in a comment: a progression (`Solo: Am F C`) or a cue (`End on G`). */
 export function findCommentChords(comment: string): Token[] {
-  if (!/\b[A-H](?![a-z]{3})|[#\d]/.test(comment) || INSTRUMENT_SETUP.test(comment)) return [];
+  if (!POSSIBLE_CHORD.test(comment) || FIXED_PITCH_SUBJECT.test(comment)) return [];
 
   const runs: Token[][] = [[]];
   for (const token of tokenizeChords(comment)) {
@@ -111,7 +133,12 @@ function isChordRun(run: Token[], comment: string): boolean {
     return new Set(run.map((token) => token.text)).size > 2;
   }
   const context = comment.slice(Math.max(0, first.start - MAX_PREPOSITION_LENGTH), first.start);
-  return run.length > 1 || CHORD_PREPOSITION.test(context);
+  const isArticle = /^Am? \p{L}/u.test(comment.slice(first.start, first.start + 4));
+  return (
+    run.length > 1 ||
+    UNMISTAKABLE_CHORD.test(first.text) ||
+    (CHORD_PREPOSITION.test(context) && !isArticle)
+  );
 }
 
 /** Replaces each of `tokens`, which must be in order, in the `text` that they came from. */
