@@ -31,6 +31,7 @@ export interface ChordShapeOptions {
 
 const MIN_FRET_COUNT = 4;
 const MAX_SEARCHED_VOICINGS = 4;
+const FOOTNOTE_MARK_PATTERN = /[*'’†]$/;
 
 const voicingCache = new Map<string, Voicing[]>();
 
@@ -61,8 +62,8 @@ function listVoicings(
   const { instrument, notation = 'letter', definitions = [] } = options;
   const ownDefinitions = definitions.filter(({ name }) => {
     const definedTones = getChordTones(name, notation);
-    // A starred name, such as G*, is a second shape that only its own spelling refers to.
-    if (!tones || !definedTones || name.includes('*')) return name === symbol;
+    // A marked name, such as G*, is a second shape that only its own spelling refers to.
+    if (!tones || !definedTones || FOOTNOTE_MARK_PATTERN.test(name)) return name === symbol;
     return getChordId(definedTones) === getChordId(tones);
   });
   const exactDefinitions = ownDefinitions.filter(({ name }) => name === symbol);

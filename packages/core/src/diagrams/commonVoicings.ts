@@ -8,14 +8,14 @@ import { MUTED, type Voicing } from './voicing';
  * The shapes that players expect first, one character per string. Guitar and ukulele list only
  * those that chords-db lacks or ranks below a rarer shape.
  */
-export const COMMON_VOICINGS: Record<Instrument, string> = {
+const COMMON_VOICINGS: Record<Instrument, string> = {
   guitar: `
     C#=x46664 Eb=x68886 F=xx3211 Ab=466544 B=x24442 Cm=x35543 C#m=x46654 Ebm=x68876 Gm=355333
     Bm=x24432 C#7=x46464 Ab7=464544 Cm7=x35343 Ebm7=x68676 Bm7=x24232 Cmaj7=x32000 Ebmaj7=xx1333
     Bmaj7=x24342 C#sus2=x46644 Esus2=024400 Fsus2=xx3011 Bbsus2=x13311 Bsus2=x24422 C#sus4=x46674
     Gsus4=3x0013 Bsus4=x24452 C9=x32333 D9=x54555 G9=3x0201 A9=x02423
     C/E=032010 C/G=332010 C/B=x22010 D/F#=2x0232 D/A=x00232 G/B=x20003 G/D=xx0003 A/C#=x42220
-    A/E=002220 F/A=x03211 F/C=x33211 Am/G=302210 Em/D=xx0000`,
+    A/E=002220 F/A=x03211 F/C=x33211 Am/G=302210 Em/D=xx0000 E/G#=422100 Bdim=x2343x`,
   ukulele: `
     E=4442 Ab=5343 C#m=1104 Dsus2=2200`,
   mandolin: `

@@ -12,7 +12,6 @@ const MAX_SPANS: Record<Instrument, number> = { guitar: 3, ukulele: 3, mandolin:
 const MAX_OPEN_POSITION_FRET = 5;
 /** The bass of a guitar chord is on one of this many low strings. */
 const BASS_STRING_COUNT = 3;
-const POWER_CHORD_STRING_COUNT = 3;
 
 function getSpan(voicing: Voicing): number {
   const frets = voicing.filter((fret) => fret > 0);
@@ -39,16 +38,25 @@ function combineFrets(fretOptions: number[][], maxSpan: number): Voicing[] {
   return voicings;
 }
 
-/** A guitar voicing starts on its bass; the string above the bass and the top one may be muted. */
+function isPowerChord(tones: ChordTones): boolean {
+  return tones.allowed.length === 2;
+}
+
+/**
+ * A guitar voicing starts on its bass; the string above the bass and the top one may be muted. A
+ * power chord is only the bass, the fifth and the octave.
+ */
 function listGuitarCandidates(tones: ChordTones): Voicing[] {
-  const isPowerChord = tones.allowed.length === 2;
   return range(BASS_STRING_COUNT).flatMap((bassIndex) => {
     const fretOptions = TUNINGS.guitar.map((openNote, index, tuning) => {
       if (index === bassIndex) return listFrets(openNote, [tones.bass ?? tones.root]);
       if (index < bassIndex) return [MUTED];
-      if (isPowerChord && index >= bassIndex + POWER_CHORD_STRING_COUNT) return [MUTED];
+      if (isPowerChord(tones)) {
+        const notes = [tones.required, [tones.root]][index - bassIndex - 1];
+        return notes ? listFrets(openNote, notes) : [MUTED];
+      }
       const canMute = index === bassIndex + 1 || index === tuning.length - 1;
-      return [...listFrets(openNote, tones.allowed), ...(canMute && !isPowerChord ? [MUTED] : [])];
+      return [...listFrets(openNote, tones.allowed), ...(canMute ? [MUTED] : [])];
     });
     return combineFrets(fretOptions, MAX_SPANS.guitar);
   });
@@ -60,7 +68,8 @@ function listCandidates(tones: ChordTones, instrument: Instrument): Voicing[] {
     // The banjo's short fifth string is a drone, which is never fretted.
     if (instrument === 'banjo' && index === 0)
       return [tones.allowed.includes(openNote) ? 0 : MUTED];
-    return listFrets(openNote, tones.allowed);
+    const canMute = index === 0 && isPowerChord(tones);
+    return [...listFrets(openNote, tones.allowed), ...(canMute ? [MUTED] : [])];
   });
   return combineFrets(fretOptions, MAX_SPANS[instrument]);
 }
@@ -72,7 +81,11 @@ function getDifficulty(voicing: Voicing, fingerCount: number): number {
   const mutedCount = voicing.slice(bassIndex).filter((fret) => fret === MUTED).length;
   const hasDistantOpenString = highestFret > MAX_OPEN_POSITION_FRET && voicing.includes(0, 1);
   return (
-    highestFret + getSpan(voicing) + fingerCount + 3 * mutedCount + (hasDistantOpenString ? 4 : 0)
+    2 * highestFret +
+    getSpan(voicing) +
+    fingerCount +
+    3 * mutedCount +
+    (hasDistantOpenString ? 4 : 0)
   );
 }
 

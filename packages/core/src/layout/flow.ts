@@ -10,8 +10,8 @@ import {
 } from './metrics';
 import { createTabSystems } from './tabRows';
 import { createLyricMeasurer } from './tokens';
-import type { LayoutRow } from './types';
-import { createLyricRows, createTextRows } from './wrappedRows';
+import type { GridRow, TextRow } from './types';
+import { createTextRows, draftLyricRows, type LyricRowDraft } from './wrappedRows';
 
 /** How suitable the top of a row is for a column break; higher is better. */
 export const BREAK_PRIORITY = {
@@ -22,9 +22,11 @@ export const BREAK_PRIORITY = {
   betweenSections: 4,
 };
 
+type RowDraft = LyricRowDraft | TextRow | GridRow;
+
 /** A row in a single column of unlimited height. */
 export interface FlowRow {
-  row: LayoutRow;
+  row: RowDraft;
   /** The vertical extent of the row if a column starts or ends with it, chorus padding included. */
   top: number;
   bottom: number;
@@ -44,10 +46,10 @@ function createRowGroups(
   width: number,
   fontSize: number,
   measureText: MeasureText,
-): LayoutRow[][] {
+): RowDraft[][] {
   switch (content.type) {
     case 'lyric':
-      return [createLyricRows(content.line, width, fontSize)];
+      return [draftLyricRows(content.line, width, fontSize)];
     case 'label':
       return [createTextRows('label', content.line, width, createLabelStyle(fontSize))];
     case 'comment':

@@ -81,11 +81,13 @@ export function positionCells(
 ): LayoutGridCell[] {
   const start = left + getPadding(bar.startEdge, fontSize);
   const end = right - getPadding(bar.endEdge, fontSize) + gap;
-  const beatWidth = (end - start) / bar.cells.length;
+  // The number of an ending is the bar's first cell, but takes no beat.
+  const firstBeatIndex = bar.hasVolta && bar.startEdge !== 'none' ? 1 : 0;
+  const beatWidth = (end - start) / Math.max(1, bar.cells.length - firstBeatIndex);
   let minX = start;
   let maxX = end - sumBy(bar.cells, (cell) => cell.width + gap);
   return bar.cells.map((cell, index) => {
-    const x = clamp(start + index * beatWidth, minX, maxX);
+    const x = clamp(start + (index - firstBeatIndex) * beatWidth, minX, maxX);
     minX = x + cell.width + gap;
     maxX += cell.width + gap;
     return { x, ...cell };

@@ -10,8 +10,8 @@ import {
 } from './gridBars';
 import type { GridLine } from './items';
 import { createChordStyle, createCommentStyle } from './metrics';
-import { tokenizeText, type TokenMeasurer } from './tokens';
-import type { GridRow, LayoutGridCell, LayoutRow } from './types';
+import { createTokenizedLine, tokenizeText, type TokenMeasurer } from './tokens';
+import type { GridRow, LayoutGridCell, TextRow } from './types';
 import { createTextRows } from './wrappedRows';
 
 /** Bars stretch to fill the row, up to this width in em. */
@@ -65,7 +65,11 @@ function createBarRow(lineIndex: number, bars: MeasuredBar[], geometry: GridGeom
   };
 }
 
-function createLineRows(line: GridLine, bars: MeasuredBar[], geometry: GridGeometry): LayoutRow[] {
+function createLineRows(
+  line: GridLine,
+  bars: MeasuredBar[],
+  geometry: GridGeometry,
+): (GridRow | TextRow)[] {
   const { lineIndex, prefix, suffix } = line;
   const { width, fontSize, measurer, prefixWidth, suffixWidth, barWidth, barsPerRow } = geometry;
   const barRows = chunk(bars, barsPerRow).map((row) => createBarRow(lineIndex, row, geometry));
@@ -79,13 +83,8 @@ function createLineRows(line: GridLine, bars: MeasuredBar[], geometry: GridGeome
   prefixRow?.cells.unshift(createCell(prefix, 0));
   suffixRow?.cells.push(createCell(suffix, lastBarEnd + BAR_PADDING * fontSize));
 
-  const createCommentRows = (text: string): LayoutRow[] => {
-    const comment = {
-      lineIndex,
-      tokens: tokenizeText(text, measurer),
-      measurer,
-      isRightToLeft: false,
-    };
+  const createCommentRows = (text: string): TextRow[] => {
+    const comment = createTokenizedLine(lineIndex, tokenizeText(text, measurer), measurer, false);
     return createTextRows('comment', comment, width, createCommentStyle(fontSize));
   };
   return [
@@ -101,7 +100,7 @@ export function createGridRows(
   width: number,
   fontSize: number,
   measurer: TokenMeasurer,
-): LayoutRow[][] {
+): (GridRow | TextRow)[][] {
   const getMarginWidth = (texts: string[]): number => {
     const textWidth = findMax(texts.map(measurer.measureSymbol));
     const marginWidth = (textWidth + BAR_PADDING) * fontSize;

@@ -5,7 +5,9 @@ import type { MeasureText } from './measureText';
 import {
   createLabelMeasurer,
   createLyricMeasurer,
+  createTokenizedLine,
   type Token,
+  type TokenizedLine,
   tokenizeSegments,
   tokenizeText,
   type TokenMeasurer,
@@ -13,14 +15,6 @@ import {
 
 export type GridLine = Extract<ReadingLine, { type: 'grid' }>;
 export type TabLine = Extract<ReadingLine, { type: 'tab' }>;
-
-/** A line that wraps by word, measured once for every font size. */
-export interface TokenizedLine {
-  lineIndex: number;
-  tokens: Token[];
-  measurer: TokenMeasurer;
-  isRightToLeft: boolean;
-}
 
 /** Consecutive grid lines share their bar width, and consecutive tab lines wrap together. */
 type ItemContent =
@@ -109,7 +103,7 @@ function createContent(
       : tokenizeText(line.type === 'label' ? text.toUpperCase() : text, measurer);
   if (tokens.length === 0) return null;
   const { type, lineIndex } = line;
-  return { type, line: { lineIndex, tokens, measurer, isRightToLeft: isRightToLeft(text) } };
+  return { type, line: createTokenizedLine(lineIndex, tokens, measurer, isRightToLeft(text)) };
 }
 
 /** Adds a grid or tab line to `content` if that holds lines of its type; returns whether it did. */

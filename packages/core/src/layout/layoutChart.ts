@@ -12,9 +12,10 @@ import {
   createTextStyle,
   getChartMargin,
 } from './metrics';
-import { choosePagination, paginateItems } from './pagination';
+import { choosePagination, paginateItems, type Pagination } from './pagination';
 import { createLyricMeasurer } from './tokens';
 import type { ChartLayout, LayoutOptions, LayoutPage, RoundedRect, Size } from './types';
+import { completeLyricRow } from './wrappedRows';
 
 /** In em. A viewport that is not measured yet, and so has size 0, is laid out at this size. */
 const MIN_CONTENT_SIZE = 3;
@@ -36,7 +37,7 @@ function createPage(
   columns: FlowRow[][],
   size: Size,
   margin: number,
-  columnWidth: number,
+  { columnWidth, fontSize }: Pagination,
 ): LayoutPage {
   const page: LayoutPage = { ...size, blocks: [], rows: [] };
   const outset = Math.min(BLOCK_OUTSET, margin);
@@ -47,7 +48,7 @@ function createPage(
     for (const { row } of column) {
       row.x += x;
       row.y -= columnTop;
-      page.rows.push(row);
+      page.rows.push(row.kind === 'lyric' ? completeLyricRow(row, fontSize) : row);
     }
   });
   return page;
@@ -70,10 +71,11 @@ export function layoutChart(lines: readonly ReadingLine[], options: LayoutOption
     height: isContinuous ? Infinity : Math.max(viewport.height, minSize),
     measureText,
   };
-  const { fontSize, columns, columnCount, columnWidth } = isContinuous
+  const pagination = isContinuous
     ? paginateItems(input, options.fontSize, 1)
     : choosePagination(input, options.fontSize, mode === 'fitted');
 
+  const { fontSize, columns, columnCount } = pagination;
   const height = isContinuous ? (columns[0]?.at(-1)?.bottom ?? 0) : viewport.height;
   return {
     fontSize,
@@ -84,7 +86,7 @@ export function layoutChart(lines: readonly ReadingLine[], options: LayoutOption
     lines,
     lineCount: lines.length,
     pages: chunk(columns, columnCount).map((pageColumns) =>
-      createPage(pageColumns, { width: viewport.width, height }, margin, columnWidth),
+      createPage(pageColumns, { width: viewport.width, height }, margin, pagination),
     ),
   };
 }

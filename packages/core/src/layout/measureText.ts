@@ -6,8 +6,16 @@ export type ChartFont = 'medium' | 'semiBold' | 'monoRegular' | 'monoBold';
 /** Returns the width of `text` in em, that is, in points at font size 1. */
 export type MeasureText = (text: string, font: ChartFont) => number;
 
-const FIRST_KERNED_CODE = 0x20;
-const KERNED_CODE_COUNT = 95;
+/** Widths in font units. */
+interface WidthTable {
+  advances: Map<number, number>;
+  /** The kerned advance of ASCII `code` after `previousCode`, at `previousCode * 128 + code`. */
+  pairAdvances: Int16Array;
+}
+
+const ASCII_CODE_COUNT = 128;
+const SPACE_CODE = 0x20;
+const DELETE_CODE = 0x7f;
 
 /**
  * Widths in em of characters that Geist lacks, first match wins. They are at least the average of
@@ -22,43 +30,50 @@ const FALLBACK_WIDTHS: [RegExp, number][] = [
 ];
 const DEFAULT_FALLBACK_WIDTH = 1;
 
-const advanceTables: Partial<Record<ChartFont, Map<number, number>>> = {};
+const widthTables: Partial<Record<ChartFont, WidthTable>> = {};
 
-function createAdvanceTable(font: ChartFont): Map<number, number> {
-  const table = new Map<number, number>();
-  for (const { start, advances } of fontWidths.fonts[font].runs) {
-    advances.forEach((advance, index) => table.set(start + index, advance));
+function createWidthTable(font: ChartFont): WidthTable {
+  const { runs, kerning } = fontWidths.fonts[font];
+  const advances = new Map<number, number>();
+  for (const run of runs) {
+    run.advances.forEach((advance, index) => advances.set(run.start + index, advance));
   }
-  return table;
+
+  const pairAdvances = new Int16Array(ASCII_CODE_COUNT * ASCII_CODE_COUNT);
+  for (let code = SPACE_CODE; code < DELETE_CODE; code++) {
+    const advance = advances.get(code) ?? 0;
+    for (let previousCode = SPACE_CODE; previousCode < DELETE_CODE; previousCode++) {
+      const pairIndex =
+        (previousCode - SPACE_CODE) * (DELETE_CODE - SPACE_CODE) + code - SPACE_CODE;
+      pairAdvances[previousCode * ASCII_CODE_COUNT + code] = advance + (kerning[pairIndex] ?? 0);
+    }
+  }
+  return { advances, pairAdvances };
 }
 
-function estimateAdvance(codePoint: number, table: Map<number, number>): number {
+function estimateAdvance(codePoint: number, advances: Map<number, number>): number {
   const character = String.fromCodePoint(codePoint);
   const match = FALLBACK_WIDTHS.find(([pattern]) => pattern.test(character));
   const advance = (match?.[1] ?? DEFAULT_FALLBACK_WIDTH) * fontWidths.unitsPerEm;
-  table.set(codePoint, advance);
+  advances.set(codePoint, advance);
   return advance;
 }
 
 /** Measures `text` with the widths and kerning of the bundled fonts. */
 export const measureText: MeasureText = (text, font) => {
-  const table = (advanceTables[font] ??= createAdvanceTable(font));
-  const { kerning } = fontWidths.fonts[font];
-  const kernedCodeCount = kerning.length > 0 ? KERNED_CODE_COUNT : 0;
+  const { advances, pairAdvances } = (widthTables[font] ??= createWidthTable(font));
   let width = 0;
-  // Row 0 of the kerning matrix belongs to the space, which kerns with nothing.
-  let kerningRow = 0;
+  // The space kerns with nothing, so it also stands for the start and for non-ASCII characters.
+  let previousCode = SPACE_CODE;
   for (let index = 0; index < text.length; index++) {
-    const codePoint = text.codePointAt(index) ?? 0;
-    if (codePoint > 0xffff) index++;
-    width += table.get(codePoint) ?? estimateAdvance(codePoint, table);
-
-    const kerningColumn = codePoint - FIRST_KERNED_CODE;
-    if (kerningColumn >= 0 && kerningColumn < kernedCodeCount) {
-      width += kerning[kerningRow * kernedCodeCount + kerningColumn] ?? 0;
-      kerningRow = kerningColumn;
+    const code = text.codePointAt(index) ?? 0;
+    if (code >= SPACE_CODE && code < DELETE_CODE) {
+      width += pairAdvances[previousCode * ASCII_CODE_COUNT + code] ?? 0;
+      previousCode = code;
     } else {
-      kerningRow = 0;
+      width += advances.get(code) ?? estimateAdvance(code, advances);
+      previousCode = SPACE_CODE;
+      if (code > 0xffff) index++;
     }
   }
   return width / fontWidths.unitsPerEm;

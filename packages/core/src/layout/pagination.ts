@@ -77,7 +77,8 @@ function maximizeFontSize(input: PaginationInput, base: Pagination): Pagination 
   let low = Math.floor(base.fontSize) + 1;
   let high = Math.floor(Math.min(base.fontSize * MAX_FITTED_SCALE, MAX_FITTED_FONT_SIZE));
   while (low <= high) {
-    const fontSize = Math.floor((low + high) / 2);
+    // Most songs gain only a few points, so a probe at most doubles the gain found so far.
+    const fontSize = Math.floor(Math.min((low + high) / 2, low + best.fontSize - base.fontSize));
     const candidate = paginateItems(input, fontSize, base.columnCount);
     if (isAcceptableFit(candidate, base) && fitsHeight(candidate, input.height)) {
       best = candidate;

@@ -9,6 +9,7 @@ export interface TokenMeasurer {
   measureSymbol: (text: string) => number;
   /** The least distance between two symbols: one space of the chord font. */
   symbolGap: number;
+  spaceWidth: number;
 }
 
 /** A word, or the part of one between chords, with its trailing spaces. Widths are in em. */
@@ -20,6 +21,17 @@ export interface Token {
   trimmedWidth: number;
   width: number;
   canBreakBefore: boolean;
+}
+
+/** A line that wraps by word, measured once for every font size. */
+export interface TokenizedLine {
+  lineIndex: number;
+  tokens: Token[];
+  measurer: TokenMeasurer;
+  isRightToLeft: boolean;
+  /** An upper bound of the line's width on one row. */
+  maxWidth: number;
+  maxTokenWidth: number;
 }
 
 // Chinese and Japanese wrap between any two characters, except before closing punctuation.
@@ -39,6 +51,7 @@ export function createLyricMeasurer(measureText: MeasureText): TokenMeasurer {
     measureText: (text) => measureText(text, 'medium'),
     measureSymbol,
     symbolGap: measureSymbol(' '),
+    spaceWidth: measureText(' ', 'medium'),
   };
 }
 
@@ -46,6 +59,7 @@ export function createLabelMeasurer(measureText: MeasureText): TokenMeasurer {
   return {
     ...createLyricMeasurer(measureText),
     measureText: (text) => measureText(text, 'semiBold') + text.length * LABEL_LETTER_SPACING,
+    spaceWidth: measureText(' ', 'semiBold') + LABEL_LETTER_SPACING,
   };
 }
 
@@ -62,13 +76,12 @@ function createToken(
 ): Token {
   const trimmedText = text.trimEnd();
   const trimmedWidth = measurer.measureText(trimmedText);
-  const spaces = text.slice(trimmedText.length);
   return {
     symbol,
     symbolWidth: symbol ? measurer.measureSymbol(symbol.text) : 0,
     text,
     trimmedWidth,
-    width: spaces ? trimmedWidth + measurer.measureText(spaces) : trimmedWidth,
+    width: trimmedWidth + (text.length - trimmedText.length) * measurer.spaceWidth,
     canBreakBefore,
   };
 }
@@ -101,6 +114,22 @@ export function tokenizeText(text: string, measurer: TokenMeasurer): Token[] {
   return tokenizeSegments([{ chord: null, annotation: null, lyric: text }], measurer);
 }
 
+export function createTokenizedLine(
+  lineIndex: number,
+  tokens: Token[],
+  measurer: TokenMeasurer,
+  isRightToLeft: boolean,
+): TokenizedLine {
+  let maxWidth = 0;
+  let maxTokenWidth = 0;
+  for (const { symbol, symbolWidth, width } of tokens) {
+    const tokenWidth = symbol ? Math.max(width, symbolWidth + measurer.symbolGap) : width;
+    maxWidth += tokenWidth;
+    if (tokenWidth > maxTokenWidth) maxTokenWidth = tokenWidth;
+  }
+  return { lineIndex, tokens, measurer, isRightToLeft, maxWidth, maxTokenWidth };
+}
+
 /** Splits `text` into fragments of at most `maxWidth`, after a space where there is one. */
 export function splitText(
   text: string,
@@ -120,10 +149,8 @@ export function splitText(
   return [...fragments, fragment];
 }
 
-/** Splits a token whose symbol or text exceeds `maxWidth`; returns any other token alone. */
+/** Splits the symbol and text of `token` into tokens of at most `maxWidth`. */
 export function splitToken(token: Token, maxWidth: number, measurer: TokenMeasurer): Token[] {
-  if (token.symbolWidth <= maxWidth && token.trimmedWidth <= maxWidth) return [token];
-
   const { symbol } = token;
   const symbols = symbol
     ? splitText(symbol.text.trimEnd(), maxWidth, measurer.measureSymbol).map((text) => ({
@@ -136,7 +163,10 @@ export function splitToken(token: Token, maxWidth: number, measurer: TokenMeasur
     ...symbols.slice(1).map(() => ''),
     ...splitText(token.text, maxWidth, measurer.measureText),
   ];
-  return texts.map((text, index) =>
-    createToken(symbols[index] ?? null, text, index > 0 || token.canBreakBefore, measurer),
-  );
+  return texts.map((text, index) => {
+    const canBreakBefore = index > 0 || token.canBreakBefore;
+    const fragment = createToken(symbols[index] ?? null, text, canBreakBefore, measurer);
+    // A fragment ends its row: rejoined with the next, kerning could make it wider than measured.
+    return text && index < texts.length - 1 ? { ...fragment, width: Infinity } : fragment;
+  });
 }

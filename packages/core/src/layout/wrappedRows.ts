@@ -1,7 +1,12 @@
-import type { TokenizedLine } from './items';
 import { CHORD_HEIGHT, LYRIC_HEIGHT, WRAP_INDENT } from './metrics';
-import { splitToken, type Token } from './tokens';
+import { splitToken, type Token, type TokenizedLine } from './tokens';
 import type { ChartTextStyle, LayoutSegment, LyricRow, TextRow } from './types';
+
+/** A lyric row before its segments are built, which fitting does only for the size that it keeps. */
+export interface LyricRowDraft extends Omit<LyricRow, 'segments'> {
+  tokens: Token[];
+  symbolGap: number;
+}
 
 /** Absorbs rounding errors, so that text of exactly the available width fits. */
 const WIDTH_TOLERANCE = 1e-6;
@@ -17,7 +22,7 @@ function findRowEnd(tokens: Token[], start: number, maxWidth: number, symbolGap:
       x = Math.max(x, nextSymbolX);
       nextSymbolX = x + token.symbolWidth + symbolGap;
     }
-    const extent = Math.max(token.symbolWidth, token.trimmedWidth);
+    const extent = token.symbolWidth > token.trimmedWidth ? token.symbolWidth : token.trimmedWidth;
     if (index > start && x + extent > maxWidth + WIDTH_TOLERANCE) {
       return lastBreak > start ? lastBreak : index;
     }
@@ -28,14 +33,18 @@ function findRowEnd(tokens: Token[], start: number, maxWidth: number, symbolGap:
 
 /** Distributes a line's tokens over rows; all but the first are narrower by `indent`. */
 function wrapTokens(line: TokenizedLine, width: number, indent: number): Token[][] {
+  if (line.maxWidth <= width) return [line.tokens];
+
   const { measurer } = line;
   const indentedWidth = width - indent;
-  const hasOverlongToken = line.tokens.some(
-    (token) => token.trimmedWidth > indentedWidth || token.symbolWidth > indentedWidth,
-  );
-  const tokens = hasOverlongToken
-    ? line.tokens.flatMap((token) => splitToken(token, indentedWidth, measurer))
-    : line.tokens;
+  const isOverlong = (token: Token, index: number): boolean =>
+    Math.max(token.symbolWidth, token.trimmedWidth) > (index === 0 ? width : indentedWidth);
+  const tokens =
+    line.maxTokenWidth > indentedWidth
+      ? line.tokens.flatMap((token, index) =>
+          isOverlong(token, index) ? splitToken(token, indentedWidth, measurer) : token,
+        )
+      : line.tokens;
 
   const rows: Token[][] = [];
   for (let start = 0; start < tokens.length;) {
@@ -72,18 +81,24 @@ function createSegments(tokens: Token[], fontSize: number, symbolGap: number): L
   return segments;
 }
 
-export function createLyricRows(line: TokenizedLine, width: number, fontSize: number): LyricRow[] {
+function hasSymbol(token: Token): boolean {
+  return token.symbol !== null;
+}
+
+function hasText(token: Token): boolean {
+  return token.text.trim() !== '';
+}
+
+export function draftLyricRows(
+  line: TokenizedLine,
+  width: number,
+  fontSize: number,
+): LyricRowDraft[] {
   const { lineIndex, isRightToLeft } = line;
   return wrapTokens(line, width / fontSize, WRAP_INDENT).map((tokens, rowIndex) => {
     const indent = rowIndex === 0 ? 0 : WRAP_INDENT * fontSize;
-    const segments = createSegments(tokens, fontSize, line.measurer.symbolGap);
-    let chordHeight = 0;
-    let lyricHeight = 0;
-    for (const segment of segments) {
-      if (segment.symbol) chordHeight = CHORD_HEIGHT * fontSize;
-      if (lyricHeight === 0 && segment.text.trim()) lyricHeight = LYRIC_HEIGHT * fontSize;
-      if (isRightToLeft) segment.x = width - indent - segment.x - segment.width;
-    }
+    const chordHeight = tokens.some(hasSymbol) ? CHORD_HEIGHT * fontSize : 0;
+    const lyricHeight = tokens.some(hasText) ? LYRIC_HEIGHT * fontSize : 0;
     return {
       kind: 'lyric',
       lineIndex,
@@ -94,9 +109,30 @@ export function createLyricRows(line: TokenizedLine, width: number, fontSize: nu
       height: chordHeight + lyricHeight,
       chordHeight,
       lyricHeight,
-      segments,
+      tokens,
+      symbolGap: line.measurer.symbolGap,
     };
   });
+}
+
+export function completeLyricRow(draft: LyricRowDraft, fontSize: number): LyricRow {
+  const { kind, lineIndex, isRightToLeft, x, y, width, height, chordHeight, lyricHeight } = draft;
+  const segments = createSegments(draft.tokens, fontSize, draft.symbolGap);
+  if (isRightToLeft) {
+    for (const segment of segments) segment.x = width - segment.x - segment.width;
+  }
+  return {
+    kind,
+    lineIndex,
+    isRightToLeft,
+    x,
+    y,
+    width,
+    height,
+    chordHeight,
+    lyricHeight,
+    segments,
+  };
 }
 
 export function createTextRow(
