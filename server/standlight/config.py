@@ -23,6 +23,8 @@ class Settings(DatabaseSettings):
     # Origin of the web app; mailed links point to it.
     public_url: Origin
     file_directory: Path
+    # The app's web export. If set, the API serves it.
+    web_directory: Path | None = None
     cors_origins: list[str] = []
 
 

@@ -62,4 +62,6 @@ def create_app(settings: Settings) -> FastAPI:
         allow_headers=["*"],
         expose_headers=["Retry-After"],
     )
+    if settings.web_directory:
+        app.frontend("/", directory=settings.web_directory, fallback="index.html")
     return app

@@ -1,0 +1,66 @@
+import type { ExpoConfig } from 'expo/config';
+
+import firebaseFiles from './firebase.config.js';
+
+const APPLICATION_ID = 'app.standlight';
+const BRAND_BACKGROUND = '#0d0b08';
+
+const firebasePlugins: NonNullable<ExpoConfig['plugins']> = [
+  '@react-native-firebase/app',
+  '@react-native-firebase/crashlytics',
+  // Firebase's Swift packages require dynamic linkage.
+  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+];
+
+const config: ExpoConfig = {
+  name: 'Standlight',
+  slug: 'standlight',
+  description: 'Your songs and setlists, in your key, on every stage.',
+  version: '1.0.0',
+  scheme: 'standlight',
+  platforms: ['ios', 'android', 'web'],
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  backgroundColor: BRAND_BACKGROUND,
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    googleServicesFile: firebaseFiles.ios,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    googleServicesFile: firebaseFiles.android,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: BRAND_BACKGROUND,
+    },
+  },
+  web: { output: 'single', favicon: './assets/favicon.png', themeColor: BRAND_BACKGROUND },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 140, backgroundColor: BRAND_BACKGROUND },
+    ],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Standlight uses the camera to photograph sheet music for a song.',
+        photosPermission: 'Standlight attaches the photos that you choose to a song.',
+        microphonePermission: false,
+      },
+    ],
+    ...(firebaseFiles.ios || firebaseFiles.android ? firebasePlugins : []),
+  ],
+  experiments: { typedRoutes: true },
+};
+
+export default config;

@@ -1,0 +1,17 @@
+import { useId, useLayoutEffect } from 'react';
+
+import { useRequiredContext } from '@/useRequiredContext';
+
+import { type SheetProps, SheetStoreContext } from './sheetStore';
+
+/**
+ * A bottom sheet that is open while it is mounted. Its content renders in the nearest SheetHost,
+ * so it can use the contexts above that host, but not those of the screen.
+ */
+export function Sheet(props: SheetProps): null {
+  const store = useRequiredContext(SheetStoreContext, 'SheetHost');
+  const id = useId();
+  useLayoutEffect(() => store.getState().showSheet(id, props), [store, id, props]);
+  useLayoutEffect(() => () => store.getState().closeSheet(id), [store, id]);
+  return null;
+}

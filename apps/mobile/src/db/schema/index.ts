@@ -1,0 +1,3 @@
+export * from './deviceValues';
+export * from './entities';
+export * from './sync';

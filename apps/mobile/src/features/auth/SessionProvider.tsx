@@ -1,0 +1,26 @@
+import { createContext, type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '@/services/ServicesContext';
+import { useRequiredContext } from '@/useRequiredContext';
+
+import { createSessionStore, type SessionState, type SessionStore } from './sessionStore';
+
+const SessionStoreContext = createContext<SessionStore | null>(null);
+
+export function SessionProvider({ children }: PropsWithChildren): ReactNode {
+  const services = useServices();
+  const [store] = useState(() => createSessionStore(services));
+  useEffect(() => {
+    void store.getState().restoreSession();
+  }, [store]);
+  return <SessionStoreContext value={store}>{children}</SessionStoreContext>;
+}
+
+export function useSessionStore(): SessionStore {
+  return useRequiredContext(SessionStoreContext, 'SessionProvider');
+}
+
+export function useSession<Selection>(selectState: (state: SessionState) => Selection): Selection {
+  return useStore(useSessionStore(), selectState);
+}

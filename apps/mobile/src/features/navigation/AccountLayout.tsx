@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import { SheetHost } from '@/components/sheets/SheetHost';
+import { AccountContext } from '@/features/auth/AccountContext';
+import { ApiProvider } from '@/features/auth/ApiProvider';
+import { useSession } from '@/features/auth/SessionProvider';
+import { SettingsProvider } from '@/features/settings/SettingsProvider';
+
+import { AccountNavigator } from './AccountNavigator';
+import { DatabaseProvider } from './DatabaseProvider';
+import { QueryProvider } from './QueryProvider';
+
+/** Everything that belongs to one account. The key discards all of it when the account changes. */
+export function AccountLayout(): ReactNode {
+  const account = useSession((state) => state.session?.account);
+  if (!account) return null;
+  return (
+    <AccountContext key={account.id} value={account}>
+      <ApiProvider>
+        <QueryProvider>
+          <DatabaseProvider>
+            <SettingsProvider>
+              <SheetHost>
+                <AccountNavigator />
+              </SheetHost>
+            </SettingsProvider>
+          </DatabaseProvider>
+        </QueryProvider>
+      </ApiProvider>
+    </AccountContext>
+  );
+}

@@ -1,0 +1,11 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+/** The tabs, and the screens that cover them. None is a native modal, which would cover sheets. */
+export function AccountNavigator(): ReactNode {
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" />
+    </Stack>
+  );
+}

@@ -1,0 +1,30 @@
+import type { Reporting } from './reporting';
+
+async function sendReport(error: unknown, operation: string): Promise<void> {
+  const { getCrashlytics, recordError } = await import('@react-native-firebase/crashlytics');
+  recordError(
+    getCrashlytics(),
+    error instanceof Error ? error : new Error(String(error)),
+    operation,
+  );
+}
+
+async function installGlobalHandlers(): Promise<void> {
+  const { getCrashlytics } = await import('@react-native-firebase/crashlytics');
+  // Creating the instance installs its handlers for uncaught errors and rejections.
+  getCrashlytics();
+}
+
+function logUnavailable(error: unknown): void {
+  console.warn('Crashlytics is unavailable:', error);
+}
+
+/** Firebase is imported on demand, because a build without its project file does not link it. */
+export function createCrashReporting(): Reporting {
+  installGlobalHandlers().catch(logUnavailable);
+  return {
+    reportError: (error, operation) => {
+      sendReport(error, operation).catch(logUnavailable);
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import axios from 'axios';
+import { randomUUID } from 'expo-crypto';
+
+import { createApiClient } from '@/api/client';
+
+import { createAuthService } from './auth';
+import { databaseFiles } from './databaseFiles';
+import { secureStorage } from './secureStorage';
+import type { Services } from './types';
+
+const REQUEST_TIMEOUT_MS = 20_000;
+
+export function createServices(options: Pick<Services, 'apiUrl' | 'reporting'>): Services {
+  const apiUrl = new URL(options.apiUrl).origin;
+  const http = axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
+  return {
+    apiUrl,
+    http,
+    auth: createAuthService(createApiClient(http)),
+    secureStorage,
+    databaseFiles,
+    reporting: options.reporting,
+    createId: randomUUID,
+  };
+}

@@ -1,0 +1,4 @@
+export interface Reporting {
+  /** Records a fault in `operation`. Never throws. Pass no chart text, token or email address. */
+  reportError: (error: unknown, operation: string) => void;
+}

@@ -1,0 +1,24 @@
+import type { AxiosInstance } from 'axios';
+
+import type { DatabaseFiles } from '@/db/connection';
+
+import type { AuthService } from './auth';
+import type { Reporting } from './reporting';
+
+export interface SecureStorage {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}
+
+/** Everything outside the app. An entry point creates these and passes them to `App`. */
+export interface Services {
+  /** The server's origin, without a trailing slash. */
+  apiUrl: string;
+  http: AxiosInstance;
+  auth: AuthService;
+  secureStorage: SecureStorage;
+  databaseFiles: DatabaseFiles;
+  reporting: Reporting;
+  createId: () => string;
+}

@@ -1,0 +1,3 @@
+export function createNoOpReporting() {
+  return { reportError: jest.fn() };
+}

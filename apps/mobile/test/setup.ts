@@ -1,0 +1,24 @@
+import { format } from 'node:util';
+
+import { resetStores } from './storeResets';
+import { PHONE_SIZE, setWindowSize } from './windowSize';
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+let loggedErrors: string[] = [];
+
+beforeEach(() => {
+  resetStores();
+  setWindowSize(PHONE_SIZE);
+  loggedErrors = [];
+  // A test that expects a logged error replaces this implementation.
+  jest.spyOn(console, 'error').mockImplementation((...parts) => {
+    loggedErrors.push(format(...parts));
+  });
+});
+
+afterEach(() => {
+  expect(loggedErrors).toEqual([]);
+});

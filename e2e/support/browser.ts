@@ -1,0 +1,40 @@
+import path from 'node:path';
+
+import type { Browser, BrowserContextOptions, LaunchOptions, Page } from '@playwright/test';
+import which from 'which';
+
+import type { Session } from '@/api/types';
+
+export const WEB_DIRECTORY = path.resolve(process.env.WEB_DIRECTORY ?? 'apps/mobile/dist/web');
+
+export const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+export const TABLET_VIEWPORT = { width: 1180, height: 820 };
+
+export function getLaunchOptions(): LaunchOptions {
+  return { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') };
+}
+
+export interface DeviceOptions extends BrowserContextOptions {
+  /** Without it, the device starts signed out. */
+  session?: Session;
+}
+
+/** Opens a page in a new browser context with touch, which stands for one device. */
+export async function openDevicePage(
+  browser: Browser,
+  serverUrl: string,
+  { session, ...options }: DeviceOptions = {},
+): Promise<Page> {
+  const localStorage = session ? [{ name: 'session', value: JSON.stringify(session) }] : [];
+  const context = await browser.newContext({
+    baseURL: serverUrl,
+    viewport: PHONE_VIEWPORT,
+    hasTouch: true,
+    isMobile: true,
+    colorScheme: 'dark',
+    storageState: { cookies: [], origins: [{ origin: serverUrl, localStorage }] },
+    ...options,
+  });
+  return context.newPage();
+}
