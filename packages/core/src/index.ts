@@ -2,3 +2,4 @@ export * from './chart';
 export * from './chords';
 export * from './layout';
 export * from './library';
+export * from './setlists';

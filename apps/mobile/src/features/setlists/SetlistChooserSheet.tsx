@@ -1,0 +1,40 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { QueryBoundary } from '@/components/QueryBoundary';
+import { Sheet } from '@/components/sheets/Sheet';
+import type { SetlistFields } from '@/db/repositories/setlists';
+
+import { SetlistFormSheet } from './SetlistFormSheet';
+import { SetlistList } from './SetlistList';
+import { useSetlists } from './setlistQueries';
+
+/** A choice without an `id` describes a setlist to create. */
+export type SetlistChoice = SetlistFields & { id?: string };
+
+interface SetlistChooserSheetProps {
+  caption: string;
+  onResult: (choice: SetlistChoice | null) => void;
+}
+
+export function SetlistChooserSheet({ caption, onResult }: SetlistChooserSheetProps): ReactNode {
+  const query = useSetlists();
+  const [isCreating, setIsCreating] = useState(false);
+  if (query.isPending) return null;
+  if (isCreating || query.data?.length === 0) return <SetlistFormSheet onResult={onResult} />;
+
+  return (
+    <Sheet
+      title="Add to setlist"
+      caption={caption}
+      layout="fill"
+      footer={<Button icon={Plus} label="New setlist" onPress={() => setIsCreating(true)} />}
+      onClose={() => onResult(null)}
+    >
+      <QueryBoundary query={query} errorTitle="Couldn't load your setlists">
+        {(setlists) => <SetlistList setlists={setlists} onPress={onResult} />}
+      </QueryBoundary>
+    </Sheet>
+  );
+}

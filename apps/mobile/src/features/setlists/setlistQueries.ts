@@ -1,0 +1,27 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import {
+  findSetlistWithEntries,
+  listSetlists,
+  SETLIST_DETAIL_TABLES,
+  SETLIST_SUMMARY_TABLES,
+  type SetlistSummary,
+  type SetlistWithEntries,
+} from '@/db/repositories/setlists';
+import { useLiveQuery } from '@/db/useLiveQuery';
+
+export function useSetlists(): UseQueryResult<SetlistSummary[]> {
+  return useLiveQuery({
+    queryKey: ['setlists'],
+    tables: SETLIST_SUMMARY_TABLES,
+    readData: listSetlists,
+  });
+}
+
+export function useSetlist(id: string): UseQueryResult<SetlistWithEntries | null> {
+  return useLiveQuery({
+    queryKey: ['setlist', id],
+    tables: SETLIST_DETAIL_TABLES,
+    readData: (reader) => findSetlistWithEntries(reader, id),
+  });
+}

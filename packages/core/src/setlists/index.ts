@@ -1,0 +1,3 @@
+export * from './entryOrder';
+export * from './setlistGroups';
+export * from './totals';
