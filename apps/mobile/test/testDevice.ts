@@ -8,6 +8,7 @@ import type { SecureStorage, Services } from '@/services/types';
 
 import { createFakeAuth, createFakeSession, FAKE_ACCOUNTS } from '../dev/fakeAuth';
 import { createMemoryDatabaseFiles } from './memoryDatabaseFiles';
+import { createMemoryFileStorage } from './memoryFiles';
 import { createNoOpReporting } from './noOpReporting';
 
 export type TestDevice = Awaited<ReturnType<typeof createTestDevice>>;
@@ -32,6 +33,8 @@ export async function createTestDevice({ account = FAKE_ACCOUNTS.leader, isSigne
     auth: createFakeAuth(),
     secureStorage: createMemoryStorage(),
     databaseFiles: createMemoryDatabaseFiles(),
+    fileStorage: createMemoryFileStorage(),
+    filePicker: { pickFiles: jest.fn().mockResolvedValue([]) },
     reporting: createNoOpReporting(),
     createId: randomUUID,
   } satisfies Services;

@@ -5,6 +5,8 @@ import { createApiClient } from '@/api/client';
 
 import { createAuthService } from './auth';
 import { databaseFiles } from './databaseFiles';
+import { filePicker } from './filePicker';
+import { fileStorage } from './fileStorage';
 import { secureStorage } from './secureStorage';
 import type { Services } from './types';
 
@@ -19,6 +21,8 @@ export function createServices(options: Pick<Services, 'apiUrl' | 'reporting'>):
     auth: createAuthService(createApiClient(http)),
     secureStorage,
     databaseFiles,
+    fileStorage,
+    filePicker,
     reporting: options.reporting,
     createId: randomUUID,
   };

@@ -3,6 +3,7 @@ import type { AxiosInstance } from 'axios';
 import type { DatabaseFiles } from '@/db/connection';
 
 import type { AuthService } from './auth';
+import type { FilePicker, FileStorage } from './fileTypes';
 import type { Reporting } from './reporting';
 
 export interface SecureStorage {
@@ -19,6 +20,8 @@ export interface Services {
   auth: AuthService;
   secureStorage: SecureStorage;
   databaseFiles: DatabaseFiles;
+  fileStorage: FileStorage;
+  filePicker: FilePicker;
   reporting: Reporting;
   createId: () => string;
 }

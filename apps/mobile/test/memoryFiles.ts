@@ -1,0 +1,27 @@
+import type { FileStorage, PickedFile } from '@/services/fileTypes';
+
+export function createMemoryFileStorage() {
+  const bytesByPath = new Map<string, Uint8Array>();
+  const fileStorage: FileStorage = {
+    writeFile: async (path, bytes) => void bytesByPath.set(path, bytes),
+    readFile: async (path) =>
+      bytesByPath.get(path) ?? Promise.reject(new Error(`No file ${path}.`)),
+    deleteFile: async (path) => void bytesByPath.delete(path),
+    deleteDirectory: async (path) => {
+      for (const filePath of bytesByPath.keys()) {
+        if (filePath.startsWith(`${path}/`)) bytesByPath.delete(filePath);
+      }
+    },
+  };
+  return { ...fileStorage, bytesByPath };
+}
+
+export function createPickedFile(name: string, content: string | Uint8Array): PickedFile {
+  const bytes = new Uint8Array(Buffer.from(content));
+  return {
+    name,
+    uri: `file:///cache/${name}`,
+    sizeBytes: bytes.length,
+    readBytes: async () => bytes,
+  };
+}
