@@ -2,4 +2,5 @@ export * from './chart';
 export * from './chords';
 export * from './layout';
 export * from './library';
+export * from './play';
 export * from './setlists';

@@ -1,0 +1,5 @@
+export * from './autoScroll';
+export * from './clickTrack';
+export * from './metronome';
+export * from './navigation';
+export * from './pedal';
