@@ -1,0 +1,143 @@
+import type { GridRow, LayoutRow, LyricRow, TextRow } from '@standlight/core';
+import { memo, type ReactNode } from 'react';
+import { type StyleProp, Text, type TextStyle, View } from 'react-native';
+
+import { createStyles } from '@/theme';
+
+import { type ChartStyles, CHORD_HIT_SLOP, convertTextStyle } from './chartStyles';
+
+export type ChordPressHandler = (symbol: string, lineIndex: number) => void;
+
+interface RowProps<Row> {
+  row: Row;
+  chartStyles: ChartStyles;
+  onPressChord?: ChordPressHandler;
+}
+
+interface ChartTextProps {
+  text: string;
+  style: StyleProp<TextStyle>;
+  lineIndex: number;
+  onPress?: ChordPressHandler;
+}
+
+/** Lets text that is wider than its estimate overflow the row, where it would otherwise wrap. */
+const OVERFLOW_WIDTH = 1000;
+
+export const ChartRow = memo(function ChartRow({ row, ...props }: RowProps<LayoutRow>): ReactNode {
+  if (row.kind === 'lyric') return <LyricRowView row={row} {...props} />;
+  if (row.kind === 'grid') return <GridRowView row={row} {...props} />;
+  return <TextRowView row={row} />;
+});
+
+const ChartText = memo(function ChartText({
+  text,
+  style,
+  lineIndex,
+  onPress,
+}: ChartTextProps): ReactNode {
+  return (
+    <Text
+      allowFontScaling={false}
+      role={onPress && 'button'}
+      onPress={onPress && (() => onPress(text, lineIndex))}
+      style={style}
+    >
+      {text}
+    </Text>
+  );
+});
+
+function getRowFrame({ x, y, width, height, isRightToLeft }: LayoutRow): TextStyle {
+  const left = isRightToLeft ? x - OVERFLOW_WIDTH : x;
+  return { left, top: y, width: width + OVERFLOW_WIDTH, height };
+}
+
+function LyricRowView({ row, chartStyles, onPressChord }: RowProps<LyricRow>): ReactNode {
+  const styles = useStyles();
+  const { lineIndex, isRightToLeft } = row;
+  const textStyles = isRightToLeft ? chartStyles.rightToLeft : chartStyles.leftToRight;
+  return (
+    <View style={[isRightToLeft ? styles.reversedRow : styles.row, getRowFrame(row)]}>
+      {row.segments.map(({ symbol, text }, index) => {
+        const lyric = text !== '' && (
+          <ChartText key={index} text={text} lineIndex={lineIndex} style={textStyles.lyric} />
+        );
+        if (!symbol) return lyric;
+        return (
+          <View key={index} style={isRightToLeft ? styles.reversedSegment : styles.segment}>
+            <ChartText
+              text={symbol.text}
+              lineIndex={lineIndex}
+              style={symbol.isChord ? textStyles.chord : textStyles.sign}
+              onPress={symbol.isChord ? onPressChord : undefined}
+            />
+            {lyric}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+function GridRowView({ row, onPressChord }: RowProps<GridRow>): ReactNode {
+  const styles = useStyles();
+  const textStyle = convertTextStyle(row.style);
+  return (
+    <View style={[styles.positioned, getRowFrame(row)]}>
+      {row.shapes.map(({ x, y, width, height, radius }, index) => (
+        <View
+          key={index}
+          style={[styles.barLine, { left: x, top: y, width, height, borderRadius: radius }]}
+        />
+      ))}
+      {row.cells.map(({ x, text, isChord }, index) => (
+        <ChartText
+          key={index}
+          text={text}
+          lineIndex={row.lineIndex}
+          style={[styles.cell, isChord && styles.chordCell, textStyle, { left: x }]}
+          onPress={isChord ? onPressChord : undefined}
+        />
+      ))}
+    </View>
+  );
+}
+
+function TextRowView({ row }: { row: TextRow }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Text
+      allowFontScaling={false}
+      style={[
+        styles.textRow,
+        styles[row.kind],
+        row.isRightToLeft && styles.rightToLeftText,
+        { ...convertTextStyle(row.style), ...getRowFrame(row) },
+      ]}
+    >
+      {row.text}
+    </Text>
+  );
+}
+
+// Rows and segments have only layout styles, so React Native creates no native view for them.
+const useStyles = createStyles((colors) => ({
+  positioned: { position: 'absolute' },
+  row: { position: 'absolute', flexDirection: 'row', alignItems: 'flex-end' },
+  reversedRow: { position: 'absolute', flexDirection: 'row-reverse', alignItems: 'flex-end' },
+  segment: { alignSelf: 'flex-start', alignItems: 'flex-start' },
+  reversedSegment: { alignSelf: 'flex-start', alignItems: 'flex-end' },
+  barLine: { position: 'absolute', backgroundColor: colors.textTertiary },
+  cell: {
+    position: 'absolute',
+    paddingRight: CHORD_HIT_SLOP.trailing,
+    color: colors.textSecondary,
+  },
+  chordCell: { color: colors.accent },
+  textRow: { position: 'absolute', pointerEvents: 'none' },
+  label: { color: colors.textTertiary },
+  comment: { color: colors.textSecondary },
+  tab: { color: colors.textPrimary },
+  rightToLeftText: { textAlign: 'right', writingDirection: 'rtl' },
+}));

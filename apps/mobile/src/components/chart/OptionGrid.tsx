@@ -1,0 +1,107 @@
+import { chunk } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { createStyles, DISABLED_OPACITY, PRESSED_OPACITY, radius, size } from '@/theme';
+
+import { Text } from '../Text';
+
+export interface GridOption {
+  label: string;
+  caption?: string;
+  accessibilityLabel: string;
+  isSelected: boolean;
+  onSelect: () => void;
+}
+
+interface OptionGridProps {
+  /** Read by screen readers. */
+  label: string;
+  options: GridOption[];
+  isDisabled?: boolean;
+}
+
+const COLUMN_COUNT = 6;
+const CELL_GAP = 6;
+const MAX_FONT_MULTIPLIER = 1.2;
+
+/** A single choice among keys or frets, each one tap away. */
+export function OptionGrid({ label, options, isDisabled = false }: OptionGridProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.grid}>
+      {chunk(options, COLUMN_COUNT).map((rowOptions, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {rowOptions.map((option, index) => (
+            <OptionCell key={index} isDisabled={isDisabled} {...option} />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function OptionCell({
+  label,
+  caption,
+  accessibilityLabel,
+  isSelected,
+  isDisabled,
+  onSelect,
+}: GridOption & { isDisabled: boolean }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="radio"
+      aria-label={accessibilityLabel}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={() => onSelect()}
+      style={({ pressed }) => [
+        styles.cell,
+        isSelected && styles.selected,
+        pressed && styles.pressed,
+        isDisabled && !isSelected && styles.disabled,
+      ]}
+    >
+      <Text
+        variant="music"
+        color={isSelected ? 'onAccent' : 'textPrimary'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
+      >
+        {label}
+      </Text>
+      {caption !== undefined && (
+        <Text
+          variant="mono"
+          color={isSelected ? 'onAccent' : 'textSecondary'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
+          style={styles.caption}
+        >
+          {caption}
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  grid: { gap: CELL_GAP },
+  row: { flexDirection: 'row', gap: CELL_GAP },
+  cell: {
+    flex: 1,
+    minHeight: size.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+    backgroundColor: colors.surfaceRaised,
+  },
+  selected: { backgroundColor: colors.accent },
+  pressed: { opacity: PRESSED_OPACITY },
+  disabled: { opacity: DISABLED_OPACITY },
+  caption: { fontSize: 11, lineHeight: 13, letterSpacing: -0.5 },
+}));

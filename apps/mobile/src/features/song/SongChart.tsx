@@ -1,0 +1,62 @@
+import { getChartMargin } from '@standlight/core';
+import { type ReactNode, useCallback, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { ChartCredits } from '@/components/chart/ChartCredits';
+import { ChartPage } from '@/components/chart/ChartPage';
+import { useContinuousLayout } from '@/components/chart/useContinuousLayout';
+import { useMeasuredSize } from '@/components/chart/useMeasuredSize';
+import { useRenderRange } from '@/components/chart/useRenderRange';
+import { useSettings } from '@/features/settings/SettingsProvider';
+import { spacing } from '@/theme';
+
+import { ChordSheet, type PressedChord } from './ChordSheet';
+import { SongHeading } from './SongHeading';
+import type { SongReader } from './useSongReader';
+
+interface SongChartProps {
+  reader: SongReader;
+  /** An estimate of the window's width that other views take. */
+  reservedWidth: number;
+}
+
+export function SongChart({ reader, reservedWidth }: SongChartProps): ReactNode {
+  const { display, preference } = reader;
+  const { fontScale } = useSettings();
+  const { width, height, onLayout } = useMeasuredSize({ width: reservedWidth });
+  const { range, setScrollY } = useRenderRange(height);
+  const layout = useContinuousLayout(display.lines, {
+    width,
+    fontScale,
+    lyricsOnly: preference.lyricsOnly,
+  });
+  const margin = getChartMargin(width);
+  const [pressedChord, setPressedChord] = useState<PressedChord | null>(null);
+  const handlePressChord = useCallback(
+    (symbol: string, lineIndex: number) => setPressedChord({ symbol, lineIndex }),
+    [],
+  );
+
+  return (
+    <ScrollView
+      testID="song-scroll-view"
+      scrollEventThrottle={32}
+      onScroll={(event) => setScrollY(event.nativeEvent.contentOffset.y)}
+      onLayout={onLayout}
+      contentContainerStyle={styles.content}
+    >
+      <SongHeading reading={reader} margin={margin} />
+      <View>
+        <ChartPage layout={layout} range={range} onPressChord={handlePressChord} />
+      </View>
+      <ChartCredits chart={display.chart} margin={margin} />
+      {pressedChord && (
+        <ChordSheet reader={reader} onClose={() => setPressedChord(null)} {...pressedChord} />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.xl },
+});

@@ -1,0 +1,54 @@
+import { formatKey } from '@standlight/core';
+import ListMusic from 'lucide-react-native/icons/list-music';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/Chip';
+import { Text } from '@/components/Text';
+import { spacing } from '@/theme';
+
+import type { SongReading } from './songReading';
+
+interface SongHeadingProps {
+  reading: SongReading;
+  margin: number;
+}
+
+export function SongHeading({ reading, margin }: SongHeadingProps): ReactNode {
+  const { song, entry, display, preference } = reading;
+  const setlistKey = entry?.keyOverride ? display.soundingKey : null;
+  return (
+    <View style={[styles.heading, { paddingHorizontal: margin }]}>
+      <Text role="heading" variant="subtitle">
+        {song.title}
+      </Text>
+      {song.artist ? <Text color="textSecondary">{song.artist}</Text> : null}
+      <View style={styles.chips}>
+        {setlistKey !== null && (
+          <Chip
+            isSelected
+            icon={ListMusic}
+            label={`Setlist key ${formatKey(setlistKey, song.notation)}`}
+          />
+        )}
+        {display.capoLabel !== null && !preference.lyricsOnly && (
+          <Chip isSelected label={display.capoLabel} />
+        )}
+        {song.tempo !== null && <Chip label={`${song.tempo} bpm`} />}
+        <Chip label={song.timeSig} />
+        {preference.lyricsOnly && <Chip label="Lyrics only" />}
+      </View>
+      {entry?.note ? (
+        <Text color="textSecondary" style={styles.note}>
+          {entry.note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: 2, paddingBottom: spacing.md },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingTop: spacing.xs },
+  note: { paddingTop: spacing.xs },
+});

@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import FileMusic from 'lucide-react-native/icons/file-music';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BackHeader } from '@/components/BackHeader';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { size, spacing } from '@/theme';
+
+import { SongBoundary } from './SongBoundary';
+import { SongChart } from './SongChart';
+import { SongHeaderActions } from './SongHeaderActions';
+import { SongToolbar } from './SongToolbar';
+import type { SongReader } from './useSongReader';
+
+interface SongViewProps {
+  songId: string;
+  entryId?: string;
+  /** Set in the detail pane beside a list, which has no Back button. */
+  isEmbedded?: boolean;
+}
+
+/** Fills its parent, which applies the top and side insets. */
+export function SongView({ songId, entryId, isEmbedded = false }: SongViewProps): ReactNode {
+  return (
+    <View style={styles.container}>
+      <SongBoundary
+        songId={songId}
+        entryId={entryId}
+        fallbackHeader={!isEmbedded && <BackHeader />}
+      >
+        {(reader) => <SongContent reader={reader} isEmbedded={isEmbedded} />}
+      </SongBoundary>
+    </View>
+  );
+}
+
+function SongContent({
+  reader,
+  isEmbedded,
+}: {
+  reader: SongReader;
+  isEmbedded: boolean;
+}): ReactNode {
+  const { left, right } = useSafeAreaInsets();
+  const { song, entry, display } = reader;
+  const actions = <SongHeaderActions song={song} entryId={entry?.id} />;
+  const reservedWidth = left + right + (isEmbedded ? size.sidebarWidth + size.listPaneWidth : 0);
+  return (
+    <>
+      {isEmbedded ? (
+        <View style={styles.paneHeader}>{actions}</View>
+      ) : (
+        <BackHeader>{actions}</BackHeader>
+      )}
+      {display.lines.length === 0 ? (
+        <EmptyState
+          icon={FileMusic}
+          title={song.title}
+          message="This song has no chords or lyrics yet."
+        >
+          <Button
+            label="Write the chart"
+            variant="primary"
+            onPress={() => router.push(`/songs/${song.id}/edit`)}
+          />
+        </EmptyState>
+      ) : (
+        <>
+          <SongChart reader={reader} reservedWidth={reservedWidth} />
+          <SongToolbar reader={reader} />
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  paneHeader: { flexDirection: 'row', justifyContent: 'flex-end', padding: spacing.xs },
+});
