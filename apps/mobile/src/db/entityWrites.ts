@@ -1,14 +1,13 @@
-import { extractSearchLyrics, normalizeSearchText } from '@standlight/core';
 import { eq, inArray } from 'drizzle-orm';
 import { chunk, isUndefined, omit, omitBy } from 'es-toolkit';
 
 import type { Transaction } from './database';
+import { type DerivedSongColumn, deriveSongColumns } from './derivedColumns';
 import { ENTITY_TABLES, type EntityType, outbox, syncState } from './schema';
 
 type Row = Record<string, unknown>;
 type InsertValues<Type extends EntityType> = (typeof ENTITY_TABLES)[Type]['$inferInsert'];
-type ManagedColumn =
-  'id' | 'libraryId' | 'updatedAt' | 'bodyUpdatedAt' | 'sortTitle' | 'searchLyrics';
+type ManagedColumn = 'id' | 'libraryId' | 'updatedAt' | 'bodyUpdatedAt' | DerivedSongColumn;
 
 export type EntityFields<Type extends EntityType> = Omit<InsertValues<Type>, ManagedColumn>;
 
@@ -146,14 +145,10 @@ function getTable(entityType: EntityType): (typeof ENTITY_TABLES)[EntityType] {
 
 /** Adds the timestamps, and the columns that are derived from a song's title and body. */
 function buildColumnValues(fields: Row, updatedAt: number): Row & { updatedAt: number } {
-  const { title, body } = fields;
   return {
     ...fields,
-    ...(typeof title === 'string' && { sortTitle: normalizeSearchText(title) }),
-    ...(typeof body === 'string' && {
-      searchLyrics: extractSearchLyrics(body),
-      bodyUpdatedAt: updatedAt,
-    }),
+    ...deriveSongColumns(fields),
+    ...(typeof fields.body === 'string' && { bodyUpdatedAt: updatedAt }),
     updatedAt,
   };
 }

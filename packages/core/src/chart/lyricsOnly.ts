@@ -24,10 +24,15 @@ function collapseGap(gap: string): string {
   return gap.includes(' ') ? ` ${CHORD_POSITION}` : CHORD_POSITION;
 }
 
-/** Returns the lyrics of a ChordPro `body` as `normalizeSearchText` gives them. */
-export function extractSearchLyrics(body: string): string {
+/** Returns the lyrics of a ChordPro `body` as plain text, with one line per source line. */
+export function extractLyrics(body: string): string {
   const lyrics = parseSourceLines(splitLines(body), parseContentLine).map((line) =>
     line.type === 'lyric' ? formatLyricsOnly(line.segments) : '',
   );
-  return normalizeSearchText(removeMarkup(lyrics.join(' ')));
+  return removeMarkup(lyrics.join('\n'));
+}
+
+/** Returns the lyrics of a ChordPro `body` as `normalizeSearchText` gives them. */
+export function extractSearchLyrics(body: string): string {
+  return normalizeSearchText(extractLyrics(body));
 }

@@ -1,4 +1,5 @@
 import { INSTRUMENTS, NOTATIONS } from '@standlight/core';
+import { sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 /** Columns of each synced table. Times are Unix milliseconds on the server's clock. */
@@ -33,12 +34,20 @@ export const songs = sqliteTable(
     bodyUpdatedAt: integer().notNull().default(0),
     /** Derived from `title`; stays on the device. */
     sortTitle: text().notNull().default(''),
+    /** Derived from `artist`; stays on the device. */
+    sortArtist: text(),
     /** Derived from `body`; stays on the device. */
     searchLyrics: text().notNull().default(''),
     /** ChordPro without the metadata that has a column. */
     body: text().notNull().default(''),
   },
-  (table) => [index('songs_by_title').on(table.deletedAt, table.sortTitle)],
+  // One index per sort order, so that the Library's first page takes the same time at any size.
+  (table) => [
+    index('songs_by_title').on(table.deletedAt, table.sortTitle),
+    index('songs_by_artist').on(table.deletedAt, table.sortArtist, table.sortTitle),
+    index('songs_by_creation').on(table.deletedAt, sql`created_at desc`, table.sortTitle),
+    index('songs_by_update').on(table.deletedAt, sql`updated_at desc`, table.sortTitle),
+  ],
 );
 
 export const folders = sqliteTable('folders', {

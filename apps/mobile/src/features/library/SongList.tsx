@@ -1,0 +1,68 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { SongMatch } from '@standlight/core';
+import { memo, type ReactNode, useEffect, useRef } from 'react';
+import { Keyboard } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { SongSummary } from '@/db/repositories/songSummaries';
+
+import { SongRow } from './SongRow';
+
+export interface SongListProps {
+  matches: SongMatch<SongSummary>[];
+  query: string;
+  /** The list returns to its top when this or `query` changes. */
+  scrollResetKey?: string;
+  /** If set, the rows are checkboxes. */
+  checkedIds?: ReadonlySet<string>;
+  openSongId?: string | null;
+  renderAccessory?: (song: SongSummary) => ReactNode;
+  onPressSong: (song: SongSummary) => void;
+  onLongPressSong?: (song: SongSummary) => void;
+}
+
+/** FlashList would otherwise follow the top row to wherever a new search result puts it. */
+const FIXED_SCROLL_OFFSET = { disabled: true };
+
+const getMatchKey = ({ song }: SongMatch<SongSummary>): string => song.id;
+
+export const SongList = memo(function SongList({
+  matches,
+  query,
+  scrollResetKey,
+  checkedIds,
+  openSongId,
+  renderAccessory,
+  onPressSong,
+  onLongPressSong,
+}: SongListProps): ReactNode {
+  const listRef = useRef<FlashListRef<SongMatch<SongSummary>>>(null);
+  const paddingBottom = useSafeAreaInsets().bottom;
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, scrollResetKey]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={matches}
+      keyExtractor={getMatchKey}
+      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
+      contentContainerStyle={{ paddingBottom }}
+      renderItem={({ item: { song, isLyricMatch } }) => (
+        <SongRow
+          song={song}
+          lyricQuery={isLyricMatch ? query : undefined}
+          isChecked={checkedIds?.has(song.id)}
+          isOpen={song.id === openSongId}
+          accessory={renderAccessory?.(song)}
+          onPress={onPressSong}
+          onLongPress={onLongPressSong}
+        />
+      )}
+    />
+  );
+});
