@@ -6,6 +6,10 @@ import { PHONE_SIZE, setWindowSize } from './windowSize';
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+jest.mock(
+  'expo-key-event/build/ExpoKeyEventModule',
+  () => jest.requireActual('./keyEventModule').keyEventModule,
+);
 
 let loggedErrors: string[] = [];
 

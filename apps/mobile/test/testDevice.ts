@@ -10,6 +10,7 @@ import { createFakeAuth, createFakeSession, FAKE_ACCOUNTS } from '../dev/fakeAut
 import { createMemoryDatabaseFiles } from './memoryDatabaseFiles';
 import { createMemoryFileStorage } from './memoryFiles';
 import { createNoOpReporting } from './noOpReporting';
+import { createSilentLoopPlayer } from './silentLoopPlayer';
 
 export type TestDevice = Awaited<ReturnType<typeof createTestDevice>>;
 
@@ -35,6 +36,7 @@ export async function createTestDevice({ account = FAKE_ACCOUNTS.leader, isSigne
     databaseFiles: createMemoryDatabaseFiles(),
     fileStorage: createMemoryFileStorage(),
     filePicker: { pickFiles: jest.fn().mockResolvedValue([]) },
+    loopPlayer: createSilentLoopPlayer(),
     reporting: createNoOpReporting(),
     createId: randomUUID,
   } satisfies Services;

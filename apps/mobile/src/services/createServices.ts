@@ -7,6 +7,7 @@ import { createAuthService } from './auth';
 import { databaseFiles } from './databaseFiles';
 import { filePicker } from './filePicker';
 import { fileStorage } from './fileStorage';
+import { loopPlayer } from './loopPlayer';
 import { secureStorage } from './secureStorage';
 import type { Services } from './types';
 
@@ -23,6 +24,7 @@ export function createServices(options: Pick<Services, 'apiUrl' | 'reporting'>):
     databaseFiles,
     fileStorage,
     filePicker,
+    loopPlayer,
     reporting: options.reporting,
     createId: randomUUID,
   };

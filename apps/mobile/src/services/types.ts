@@ -2,6 +2,7 @@ import type { AxiosInstance } from 'axios';
 
 import type { DatabaseFiles } from '@/db/connection';
 
+import type { LoopPlayer } from './audioTypes';
 import type { AuthService } from './auth';
 import type { FilePicker, FileStorage } from './fileTypes';
 import type { Reporting } from './reporting';
@@ -22,6 +23,7 @@ export interface Services {
   databaseFiles: DatabaseFiles;
   fileStorage: FileStorage;
   filePicker: FilePicker;
+  loopPlayer: LoopPlayer;
   reporting: Reporting;
   createId: () => string;
 }
