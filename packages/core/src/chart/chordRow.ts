@@ -1,9 +1,10 @@
-import { splitChord } from '../chords/chord';
+import { isNoChord, splitChord } from '../chords/chord';
 import {
   findBracketChords,
   findCommentChords,
   isChordLike,
   isWordLikeChord,
+  mayHaveCapitalizedChord,
   type Token,
   tokenizeChords,
 } from '../chords/tokens';
@@ -19,6 +20,8 @@ export interface ChordRow {
 }
 
 const MIN_CHORD_RATIO = 0.7;
+const BRACKET = /\[[^[\]]*\]/g;
+const THREE_WORDS = /^.{0,12} [a-z]{0,9}[hnptvwyz][a-z]{1,9} [a-z]{1,9} [a-z]{3}/;
 const GROUP = /\[[^[\]]{0,80}\]|\([^()[\]]{1,80}\)/g;
 const PLAYING_CUE =
   /^\W?(?:riff|fill|lick|stop|hold|pause|mute|repeat|times|twice|bars?|rit|fade|etc|bis|veces|volte)\d?\W{0,3}$/i;
@@ -27,8 +30,9 @@ const TUNING =
 
 /** Returns the parts of `text` if at least 70% of its tokens, signs and cues aside, are chords. */
 export function parseChordRow(text: string): ChordRow | null {
-  if (hasThreeWordsInSequence(text) || TUNING.test(text)) return null;
+  if (!mayBeChordRow(text) || TUNING.test(text)) return null;
   const row = tokenizeChordRow(text);
+  if (hasInlineChords(text, row.tokens)) return null;
   const chordCount = row.tokens.filter(({ kind }) => kind === 'chord' || kind === 'noChord').length;
   const wordCount = row.tokens.filter(
     (token) => token.kind === 'word' && !isChordLike(token.text),
@@ -36,11 +40,25 @@ export function parseChordRow(text: string): ChordRow | null {
   return chordCount > 0 && chordCount / (chordCount + wordCount) >= MIN_CHORD_RATIO ? row : null;
 }
 
-/** Rejects most lyrics without tokenizing them. Wide gaps, labels and remarks need the full test. */
-function hasThreeWordsInSequence(text: string): boolean {
-  return (
-    /[a-z]*[kptvwy][a-z]* [a-z]+ [a-z]{3}/.test(text.slice(0, 40)) && !/ {2}|[:(|\]]/.test(text)
-  );
+/** Tells a ChordPro lyric such as `[G]La [C]la` from a chord line or grid with some brackets. */
+function hasInlineChords(text: string, tokens: Token[]): boolean {
+  const hasBars = tokens.some((token) => token.kind === 'bar');
+  return tokens.some(({ text: group, start }) => {
+    if (group[0] !== '[') return false;
+    const neighbors = text.charAt(start - 1) + text.charAt(start + group.length);
+    return (
+      group === '[]' || /\p{L}/u.test(neighbors) || (!hasBars && splitChord(group.slice(1, -1)))
+    );
+  });
+}
+
+/** Rejects most lyrics without tokenizing them. */
+function mayBeChordRow(text: string): boolean {
+  const bareText = text.includes('[') ? text.replace(BRACKET, '') : text;
+  if (THREE_WORDS.test(bareText) && !/ {2}|[:(|]/.test(bareText)) return false;
+  if (bareText.includes(':') || mayHaveCapitalizedChord(bareText)) return true;
+  const firstWord = /[\w#é]+/.exec(bareText)?.[0] ?? '';
+  return splitChord(firstWord) !== null || isNoChord(firstWord);
 }
 
 /** Reads `text` as a chord line, whatever its share of chords. */

@@ -6,23 +6,22 @@ import type { Chart, ChartLine, ReadingLine } from './model';
 
 /** Returns every chord of `lines` in playing order, without `N.C.` and unknown symbols. */
 export function collectChords(lines: (ChartLine | ReadingLine)[]): string[] {
-  const symbols: string[] = [];
-  const addChords = (content: string): void => {
-    if (splitChord(content)) symbols.push(content);
-    else for (const token of findBracketChords(content)) symbols.push(token.text);
-  };
-  for (const line of lines) {
+  const contents: string[] = [];
+  lines.forEach((line) => {
     if (line.type === 'lyric') {
-      for (const { chord } of line.segments) if (chord !== null) addChords(chord);
+      line.segments.forEach(({ chord }) => chord !== null && contents.push(chord));
     } else if (line.type === 'chords') {
-      for (const token of findRowChords(line.text)) symbols.push(token.text);
+      findRowChords(line.text).forEach((token) => contents.push(token.text));
     } else if (line.type === 'grid') {
-      for (const cell of line.bars.flatMap((bar) => bar.cells)) {
-        if (cell.isChord) addChords(cell.text);
-      }
+      const cells = line.bars.flatMap((bar) => bar.cells);
+      cells.forEach((cell) => cell.isChord && contents.push(cell.text));
     }
-  }
-  return symbols;
+  });
+  // Checking each distinct bracket once spares most songs from splitting any.
+  if ([...new Set(contents)].every(splitChord)) return contents;
+  return contents.flatMap((content) =>
+    splitChord(content) ? content : findBracketChords(content).map((token) => token.text),
+  );
 }
 
 /** Returns the distinct chords of `lines` in order of appearance, without enclosing parentheses. */

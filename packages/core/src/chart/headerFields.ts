@@ -15,6 +15,9 @@ const DIRECTIVE_BY_FIELD: [RegExp, string][] = [
 ];
 const SELF_NAMED_FIELD = /^(?:duration|copyright|album|author|book|flow|\w+ (?:key|capo))$/;
 const FIELD = /^(\p{L}[\p{L} #]{0,19})[:=](.*)$/u;
+/** Separates the fields of `Key: G  Capo: 2` or `Key - G | Tempo - 72`. */
+const FIELD_SEPARATOR = /[ |,;] (?=(?:key|capo|tempo|bpm|time)\b)/i;
+const NUMBER_FIELD = /^(tempo|bpm|time)(?: -)? (\d[\d/]{1,4}(?: ?bpm)?)$/i;
 const KEY_SENTENCE = /^\(?key(?: of| -)? (\S{1,5}(?: m[a-z]{2,4})?)\)?$/i;
 const CAPO_MENTION =
   /\b(?:[ck]app?o(?:ed|traste)?|cejilla)[ :=.-]{0,4}(?:(?:on|at|in|en|the|el|fret|traste) ){0,3}(\w+)(?: (?:fret|bund|traste))?/i;
@@ -22,6 +25,7 @@ const CAPO_MENTION =
 const KEY_MENTION = /(?:play(?:ed)? in|key of) [A-H][#b]?m?(?!\w)/gi;
 const MAX_CAPO_LINE_LENGTH = 80;
 
+const SERVICE_KEYWORD = /ccli|©|\(c\)|copyright| KEY |_BREAK|\{\{/i;
 const DIRECTIVE_BY_SERVICE_LINE: [RegExp, string][] = [
   [/^CCLI[ -](?:Song|Lied)\D{0,10}(\d+)$/i, 'ccli'],
   [/^CCLI[ -]Li[cz]en\D{0,12}(\d+)$/i, 'ccli_license'],
@@ -37,13 +41,18 @@ const DIRECTIVE_BY_SERVICE_LINE: [RegExp, string][] = [
 /** Converts a line above the first chord, such as `Key: [G]` or `Capo 3rd fret`, to directives. */
 export function parseHeaderField(line: string): DirectiveLine[] | null {
   const text = line.trim();
+  const fields = text.split(FIELD_SEPARATOR).map((part) => parseField(part.trim()));
+  return fields.every((field) => field !== null) ? fields.flat() : parseField(text);
+}
+
+function parseField(text: string): DirectiveLine[] | null {
   const field = parseNamedField(text);
   return field ? [field] : parseCapoLine(text);
 }
 
 function parseNamedField(text: string): DirectiveLine | null {
   const [, writtenName = '', writtenValue = ''] =
-    FIELD.exec(text.replace(KEY_SENTENCE, 'Key: $1')) ?? [];
+    FIELD.exec(text.replace(KEY_SENTENCE, 'Key: $1').replace(NUMBER_FIELD, '$1: $2')) ?? [];
   const fieldName = writtenName.trim().toLowerCase();
   const value = writtenValue.trim();
   if (SELF_NAMED_FIELD.test(fieldName)) return createDirective(fieldName.replace(' ', '_'), value);
@@ -64,6 +73,7 @@ function parseCapoLine(text: string): DirectiveLine[] | null {
 
 /** Converts a line of a SongSelect footer, or one of Planning Center's codes, to a directive. */
 export function parseServiceLine(line: string): DirectiveLine | null {
+  if (!SERVICE_KEYWORD.test(line)) return null;
   const text = line.trim();
   for (const [pattern, name] of DIRECTIVE_BY_SERVICE_LINE) {
     const match = pattern.exec(text);

@@ -66,6 +66,7 @@ export function parseSectionLabel(line: string): string | null {
 
 /** Parses a heading that other text may follow: `Intro: G C` or `[Intro] G C`. */
 export function parseLeadingLabel(line: string): LeadingLabel | null {
+  if (!line.includes(':') && !line.includes('[')) return null;
   const match = /^\s{0,40}(?:\[([^[\]*]{2,60})\]:?|([^\s[\]:|][^[\]:|]{0,59}):(?!\|))/.exec(line);
   if (!match) return null;
   const [source, bracketedText, plainText = ''] = match;

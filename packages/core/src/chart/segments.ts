@@ -17,28 +17,24 @@ export function createSegment(content: string, lyric: string): Segment {
 }
 
 /** Parses a line with inline chords. A chord with a mistyped bracket, `[G` or `{G]`, is repaired. */
-export function parseSegments(text: string): Segment[] {
-  const segments = splitAtBrackets(text);
-  const hasStrayBracket = segments.some(({ lyric }) => lyric.includes('[') || lyric.includes(']'));
-  return hasStrayBracket ? splitAtBrackets(repairBrackets(text)) : segments;
-}
-
-function splitAtBrackets(text: string): Segment[] {
+export function parseSegments(text: string, isRepaired = false): Segment[] {
   const parts = text.split('[');
-  let segment = createTextSegment(parts[0] ?? '');
-  const segments = [segment];
+  const leadingLyric = parts[0] ?? '';
+  const segments = leadingLyric === '' ? [] : [createTextSegment(leadingLyric)];
+  let hasStrayBracket = false;
   for (let index = 1; index < parts.length; index += 1) {
     const part = parts[index] ?? '';
     const end = part.indexOf(']');
-    if (end < 0) {
-      segment.lyric += `[${part}`;
+    if (end >= 0) {
+      segments.push(createSegment(part.slice(0, end), part.slice(end + 1)));
     } else {
-      segment = createSegment(part.slice(0, end), part.slice(end + 1));
-      segments.push(segment);
+      const segment = segments.pop() ?? createTextSegment('');
+      segments.push({ ...segment, lyric: `${segment.lyric}[${part}` });
+      hasStrayBracket = true;
     }
   }
-  if (segments.length > 1 && segments[0]?.lyric === '') segments.shift();
-  return segments;
+  const needsRepair = !isRepaired && (hasStrayBracket || text.includes('{'));
+  return needsRepair ? parseSegments(repairBrackets(text), true) : segments;
 }
 
 function repairBrackets(text: string): string {

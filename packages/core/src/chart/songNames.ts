@@ -42,7 +42,7 @@ export function createTitleScorer(fileTitle: string, bodyLines: ChartLine[]): Ti
 }
 
 /** Splits a short line such as `Title by Artist`, `Artist - Title` or `Title, Artist`. */
-export function splitTitle(text: string, scoreTitle: TitleScorer): SongNames {
+export function splitTitle(text: string, fileTitle: string, scoreTitle: TitleScorer): SongNames {
   const wholeTitle = { title: cleanTitle(text), artist: null };
   const pattern = [DASHED_NAMES, TITLE_BY_ARTIST, SLASHED_NAMES, TITLE_COMMA_ARTIST].find(
     (candidate) => candidate.test(text),
@@ -56,7 +56,8 @@ export function splitTitle(text: string, scoreTitle: TitleScorer): SongNames {
   if (pattern === SLASHED_NAMES && scoreDifference !== 0)
     return orderNames(left, right, scoreTitle);
   const isByline = pattern === TITLE_BY_ARTIST && / by:? \P{Ll}/u.test(text);
-  return isByline || scoreDifference > 0 ? { title: cleanTitle(left), artist: right } : wholeTitle;
+  const namesFile = scoreDifference > 0 && isInFileTitle(left, fileTitle);
+  return isByline || namesFile ? { title: cleanTitle(left), artist: right } : wholeTitle;
 }
 
 /** Decides which of two names is the title; without evidence it is the first. */

@@ -36,12 +36,12 @@ export function findTitleLines(lines: ChartLine[], fileTitle: string): TitleLine
   const scoreTitle = createTitleScorer(fileTitle, lines.slice(header.length));
   const isCorroborated = (line: ChartLine): boolean =>
     isName(getText(line), MAX_TITLE_WORD_COUNT) &&
-    isInFileTitle(splitTitle(getText(line), scoreTitle).title, fileTitle);
+    isInFileTitle(splitTitle(getText(line), fileTitle, scoreTitle).title, fileTitle);
   const laterCandidates = header.length < lines.length ? textLines : [];
   const titleLine = isSetApart(firstLine, lines) ? firstLine : laterCandidates.find(isCorroborated);
   if (!titleLine) return null;
 
-  const names = splitTitle(getText(titleLine), scoreTitle);
+  const names = splitTitle(getText(titleLine), fileTitle, scoreTitle);
   const nextLine = textLines[textLines.indexOf(titleLine) + 1];
   if (names.artist || !nextLine) return { ...names, lines: [titleLine] };
 

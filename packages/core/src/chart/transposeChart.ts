@@ -8,6 +8,7 @@ import {
   transposeChord,
   transposeKey,
 } from '../chords';
+import { splitChord } from '../chords/chord';
 import { findBracketChords, findCommentChords, replaceTokens } from '../chords/tokens';
 import { findRowChords } from './chordRow';
 import { createDirective, getStartedBlock } from './directives';
@@ -77,7 +78,9 @@ function createLineConverter(convertChord: ChordConverter): LineConverter {
     if (chord === null) return segment;
     let convertedChord = convertedBrackets.get(chord);
     if (convertedChord === undefined) {
-      convertedChord = replaceTokens(chord, findBracketChords(chord), convertChord);
+      convertedChord = splitChord(chord)
+        ? convertChord(chord)
+        : replaceTokens(chord, findBracketChords(chord), convertChord);
       convertedBrackets.set(chord, convertedChord);
     }
     return { chord: convertedChord, annotation, lyric };

@@ -41,23 +41,32 @@ const CHORD = new RegExp(
 );
 const NO_CHORD = /^\(?(?:N\.? ?C\.?|N\/C|n\.c\.?|[Nn]o [Cc]hords?|[Tt]acet)\)?$/;
 const NASHVILLE_NUMBER = new RegExp(`^\\(?[#b]?[1-7]o?(?:${SUFFIX_PART})*(?:/[#b]?1)?\\)?$`);
-const SYLLABLE_START = new RegExp(`^(?:${SYLLABLE})`);
 
-// prettier-ignore
-const NOTE_BY_NAME: Record<string, Note> = {
-  f: -1, c: 0, g: 1, d: 2, a: 3, e: 4, b: 5, h: 5,
-  fa: -1, do: 0, sol: 1, re: 2, ré: 2, la: 3, mi: 4, si: 5,
-};
+const NOTE_BY_LETTER = { f: -1, c: 0, g: 1, d: 2, a: 3, e: 4, b: 5, h: 5 };
+const NOTE_BY_SYLLABLE = { fa: -1, do: 0, sol: 1, re: 2, ré: 2, la: 3, mi: 4, si: 5 };
 // prettier-ignore
 const FIFTHS_BY_ACCIDENTAL: Record<string, number> = {
   '#': 7, '♯': 7, is: 7, sharp: 7, '##': 14,
   b: -7, '♭': -7, es: -7, s: -7, flat: -7, bb: -14,
 };
 const GERMAN_B: Note = -2;
+const LETTER_NOTES = addAccidentals(NOTE_BY_LETTER);
+const SOLFEGE_NOTES = addAccidentals(NOTE_BY_SYLLABLE);
 
 // A library repeats a few hundred symbols, and matching CHORD is the main cost of transposing.
 const spellingCache = new Map<string, ChordSpelling | null>();
 const MAX_CACHE_SIZE = 5000;
+
+function addAccidentals(naturals: Record<string, Note>): Map<string, Note> {
+  const notes = new Map<string, Note>();
+  for (const [name, note] of Object.entries(naturals)) {
+    notes.set(name, note);
+    for (const [accidental, fifths] of Object.entries(FIFTHS_BY_ACCIDENTAL)) {
+      notes.set(name + accidental, note + fifths);
+    }
+  }
+  return notes;
+}
 
 /** Splits a chord symbol in any notation into its parts; returns null if it is not a chord. */
 export function splitChord(symbol: string): ChordSpelling | null {
@@ -82,15 +91,14 @@ function matchChord(symbol: string): ChordSpelling | null {
 }
 
 export function isSolfegeName(noteName: string): boolean {
-  return noteName.length > 1 && SYLLABLE_START.test(noteName);
+  return noteName.length > 1 && SOLFEGE_NOTES.has(noteName.toLowerCase());
 }
 
 /** Reads the `root` or `bass` of a `ChordSpelling`. Only the meaning of `B` depends on `notation`. */
 export function parseNoteName(noteName: string, notation: Notation): Note {
   const name = noteName.toLowerCase();
   if (name === 'b' && notation === 'german') return GERMAN_B;
-  const natural = SYLLABLE_START.exec(name)?.[0] ?? name.charAt(0);
-  return (NOTE_BY_NAME[natural] ?? 0) + (FIFTHS_BY_ACCIDENTAL[name.slice(natural.length)] ?? 0);
+  return LETTER_NOTES.get(name) ?? SOLFEGE_NOTES.get(name) ?? 0;
 }
 
 /** Parses one chord, ignoring parentheses around it and footnote marks after it. */

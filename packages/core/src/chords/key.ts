@@ -1,4 +1,4 @@
-import { getChordQuality, parseChord } from './chord';
+import { getChordQuality, parseChord, parseNoteName } from './chord';
 import { formatNote, getPitchClass, normalizeSemitones, type Notation, type Note } from './note';
 
 /** A key in letter notation, as `parseKey` returns it and as it is stored: `Bb`, `F#m`. */
@@ -34,7 +34,7 @@ export function isMinorKey(key: Key): boolean {
 }
 
 export function getTonic(key: Key): Note {
-  return parseChord(key)?.root ?? 0;
+  return parseNoteName(isMinorKey(key) ? key.slice(0, -1) : key, 'letter');
 }
 
 /** Returns the number of sharps in the key signature; flats are negative. */

@@ -8,29 +8,31 @@ import {
 import { inferKey, scoreKeyFit } from './keyInference';
 import type { Notation } from './note';
 
-const GERMAN_ACCIDENTAL = /s$/;
-const CZECH_MINOR = /^mi(?!n)/;
-
 /** Decides a song's notation from its chord `symbols`, in playing order. */
 export function detectNotation(symbols: string[]): Notation {
   const chords = [...new Set(symbols)].map(splitChord).filter((chord) => chord !== null);
   const solfegeCount = chords.filter((chord) => isSolfegeName(chord.root)).length;
   if (solfegeCount * 2 > chords.length) return 'solfege';
 
-  const hasNote = (name: string): boolean =>
-    chords.some(({ root, bass }) => root === name || bass === name);
-  if (hasNote('H') || hasNote('h')) return 'german';
-  if (hasNote('Bb') || hasNote('B♭') || hasNote('Bes')) return 'letter';
+  const noteNames = new Set(chords.flatMap(({ root, bass }) => [root, bass]));
+  if (noteNames.has('H') || noteNames.has('h')) return 'german';
+  if (noteNames.has('Bb') || noteNames.has('B♭') || noteNames.has('Bes')) return 'letter';
 
-  const lowercaseCount = chords.filter(isLowercaseMinor).length;
-  const mixesLetterCase = lowercaseCount > 1 && chords.some(({ root }) => /^[A-G]/.test(root));
-  const hasMinorSuffix = chords.some(({ suffix }) => getChordQuality(suffix) === 'minor');
-  const hasGermanSpelling =
-    (mixesLetterCase && !hasMinorSuffix) ||
-    chords.some(({ root, suffix }) => GERMAN_ACCIDENTAL.test(root) || CZECH_MINOR.test(suffix));
-  if (!hasNote('B')) return hasGermanSpelling ? 'german' : 'letter';
+  const hasGermanSpelling = chords.some(isGermanSpelling) || marksMinorByLowercase(chords);
+  if (!noteNames.has('B')) return hasGermanSpelling ? 'german' : 'letter';
   if (!hasGermanSpelling && !isFlatKeyWithB(chords)) return 'letter';
   return scoreNotation(symbols, 'german') > scoreNotation(symbols, 'letter') ? 'german' : 'letter';
+}
+
+/** Matches `Es`, `Fis` and the Czech `Ami`. */
+function isGermanSpelling({ root, suffix }: ChordSpelling): boolean {
+  return root.endsWith('s') || (suffix.startsWith('mi') && suffix[2] !== 'n');
+}
+
+function marksMinorByLowercase(chords: ChordSpelling[]): boolean {
+  const lowercaseCount = chords.filter(isLowercaseMinor).length;
+  if (lowercaseCount < 2 || lowercaseCount === chords.length) return false;
+  return chords.every(({ suffix }) => getChordQuality(suffix) !== 'minor');
 }
 
 /** B beside F is B flat, unless the song has a chord that B natural leads to or belongs with. */

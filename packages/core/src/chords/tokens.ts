@@ -114,9 +114,14 @@ const CHORD_PREPOSITION =
   /(?:\b(?:on|over|(?:change|modulates?) to|(?:key|bars?) of)|^\(?hold|(?:key|intro|outro|solo) ?[:–-]) +$/i;
 const MAX_PREPOSITION_LENGTH = 16;
 
+/** A quick test that spares most prose from being tokenized. */
+export function mayHaveCapitalizedChord(text: string): boolean {
+  return POSSIBLE_CHORD.test(text);
+}
+
 /** Returns the chords in a comment: a progression (`Solo: Am F C`) or a cue (`End on G`). */
 export function findCommentChords(comment: string): Token[] {
-  if (!POSSIBLE_CHORD.test(comment) || FIXED_PITCH_SUBJECT.test(comment)) return [];
+  if (!mayHaveCapitalizedChord(comment) || FIXED_PITCH_SUBJECT.test(comment)) return [];
 
   const runs: Token[][] = [[]];
   for (const token of tokenizeChords(comment)) {

@@ -14,10 +14,12 @@ export function transposeChord(
   const spelling = splitChord(symbol);
   if (!spelling) return symbol;
 
+  const sourceSignature = getKeySignature(sourceKey);
+  const targetSignature = getKeySignature(targetKey);
   const transposeName = (noteName: string): string => {
     // Simplifying the degree first reads a careless A# in F as the Bb that it stands for.
-    const degree = simplifyNote(parseNoteName(noteName, notation) - getKeySignature(sourceKey));
-    return formatNoteLike(simplifyNote(degree + getKeySignature(targetKey)), noteName, notation);
+    const degree = simplifyNote(parseNoteName(noteName, notation) - sourceSignature);
+    return formatNoteLike(simplifyNote(degree + targetSignature), noteName, notation);
   };
   const { opening, root, suffix, slash, bass, closing } = spelling;
   return opening + transposeName(root) + suffix + slash + (bass && transposeName(bass)) + closing;

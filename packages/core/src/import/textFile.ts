@@ -9,19 +9,16 @@ import {
 import { decodeText } from './decodeText';
 import { createImportResult, type ImportResult } from './importResult';
 
+const SWAPPED_BYTE_ORDER_MARK = '\ufffe';
 const OTHER_FORMAT_START =
   /^\s{0,20}(?:%PDF-|\{\\rtf|<\?xml|<!doctype|<html|\[?\s{0,20}\{\s{0,20}")/i;
 
 /** Imports a ChordPro, OnSong or chords-over-lyrics file, whatever its extension. */
 export function importTextFile(fileName: string, bytes: Uint8Array): ImportResult {
   const text = decodeText(bytes);
-  if (OTHER_FORMAT_START.test(text) || /\0[^\0]/.test(text)) {
-    const error = `${fileName}: This is not a chord chart. Save it as plain text or ChordPro.`;
-    return createImportResult({ errors: [error] });
-  }
   const songs = splitSongs(text);
-  if (songs.length === 0)
-    return createImportResult({ errors: [`${fileName}: This file is empty.`] });
+  const problem = songs.length === 0 ? 'This file is empty.' : findFormatProblem(text);
+  if (problem) return createImportResult({ errors: [`${fileName}: ${problem}`] });
 
   const options: ParseSongOptions = {
     fallbackTitle: getFileTitle(fileName),
@@ -38,6 +35,14 @@ export function importTextFile(fileName: string, bytes: Uint8Array): ImportResul
     }
   }
   return result;
+}
+
+function findFormatProblem(text: string): string | null {
+  if (text.startsWith(SWAPPED_BYTE_ORDER_MARK)) {
+    return 'This file is in big-endian UTF-16. Save it as UTF-8 and import it again.';
+  }
+  const isOtherFormat = OTHER_FORMAT_START.test(text) || /\0[^\0]/.test(text);
+  return isOtherFormat ? 'This is not a chord chart. Save it as plain text or ChordPro.' : null;
 }
 
 /** Turns `songs/river-road.cho` into `River road`. */

@@ -1,0 +1,67 @@
+import { describe, expect, it } from 'vitest';
+
+import { formatChordPro } from './chordPro';
+import { parseChordsOverLyrics } from './parseChordsOverLyrics';
+import { buildReadingLines } from './readingLines';
+
+function convertText(text, overrides = {}) {
+  return formatChordPro(parseChordsOverLyrics(text, { overrides }));
+}
+
+describe('parseChordsOverLyrics', () => {
+  it.each([
+    ['N.C.', 'N.C.     G\nHold the ferry', '[N.C.]Hold the [G]ferry'],
+    ['chords past the lyric', 'G        C  D\nRow on', '[G]Row on [C] [D]'],
+    ['tabs', 'G\tC\nRow the boat', '[G]Row the [C]boat'],
+    ['non-breaking spaces', 'G\u00a0\u00a0\u00a0C\nRow\u00a0on', '[G]Row [C]on'],
+    ['site markup', '[tab][ch]G[/ch]   [ch]C[/ch]\nRow on[/tab]', '[G]Row [C]on'],
+    ['decomposed accents', 'G    C\nCafe\u0301 noir', '[G]Café [C]noir'],
+    ['double spacing', 'G\n\nRow on\n\nC\n\nSail on', '[G]Row on\n[C]Sail on'],
+    ['a label and a repeat count', 'Intro: Em C (x2)', '{comment: Intro}\n[Em] [C] [*(x2)]'],
+    ['dashed chords', 'C-G-Am', '[C] [*-] [G] [*-] [Am]'],
+    ['a remark', 'G   (let ring)\nRow on', '[G]Row [*(let ring)]on'],
+    ['a spaced suffix', 'G add9  C\nRow the boat', '[G add9]Row the [C]boat'],
+    ['a mistyped chord', 'G   Camj7\nRow on', '[G]Row [Camj7]on'],
+    ['chords in parentheses', '(G)Row (C)on', '[G]Row [C]on'],
+    ['solfège', 'Sol\nRema\nDo\nla la la', '[Sol]Rema\n[Do]la la la'],
+    [
+      'a barred line',
+      '|: Am | F | C | G :|',
+      '{start_of_grid}\n|: Am | F | C | G :|\n{end_of_grid}',
+    ],
+  ])('reads %s', (_feature, text, expectedSource) => {
+    expect(convertText(text)).toBe(expectedSource);
+  });
+
+  it.each(['A lantern on the water\n2. Down the gravel lane', 'La la la\nAm I home', 'A mi\nlado'])(
+    'keeps "%s" as lyrics',
+    (text) => {
+      expect(convertText(text)).toBe(text);
+    },
+  );
+
+  it.each(['e|--0--2\\0--|\nB|--1--3/5--|', '   G\ne|--3--|', 'G: 320003'])(
+    'keeps "%s" verbatim as tablature',
+    (text) => {
+      expect(convertText(text)).toBe(`{start_of_tab}\n${text}\n{end_of_tab}`);
+    },
+  );
+
+  it('keeps the verse that a license footer directly follows', () => {
+    expect(convertText('Morning fills the valley\nCCLI Song # 0000000\n© 2020 Example Music')).toBe(
+      '{meta: ccli 0000000}\n{copyright: 2020 Example Music}\nMorning fills the valley',
+    );
+  });
+
+  it('reads a line as chords when told to', () => {
+    expect(convertText('G   softly\nRow on', { 0: 'chords' })).toBe('[G]Row [*softly]on');
+  });
+
+  it('keeps a line a lyric when told to, also after saving', () => {
+    const body = convertText('A B C\nRow on', { 0: 'lyric' });
+    expect(buildReadingLines(parseChordsOverLyrics(body))).toMatchObject([
+      { segments: [{ chord: null, lyric: 'A B C' }] },
+      { segments: [{ chord: null, lyric: 'Row on' }] },
+    ]);
+  });
+});
