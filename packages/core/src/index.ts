@@ -1,3 +1,4 @@
+export * from './annotations';
 export * from './chart';
 export * from './chords';
 export * from './layout';

@@ -1,3 +1,4 @@
+export * from './annotations';
 export * from './deviceValues';
 export * from './entities';
 export * from './sync';

@@ -1,0 +1,4 @@
+export * from './anchoring';
+export * from './markGeometry';
+export * from './matching';
+export * from './model';
