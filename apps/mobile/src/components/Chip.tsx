@@ -10,8 +10,9 @@ import { Text } from './Text';
 interface ChipProps {
   label: string;
   icon?: LucideIcon;
-  /** Highlights the chip. If set, a pressable chip is announced as a checkbox. */
   isSelected?: boolean;
+  /** Defaults to `checkbox` if `isSelected` is set. */
+  role?: 'button' | 'checkbox';
   /** Without it, the chip is a static label. */
   onPress?: () => void;
   accessibilityLabel?: string;
@@ -21,6 +22,7 @@ export function Chip({
   label,
   icon,
   isSelected,
+  role = isSelected === undefined ? 'button' : 'checkbox',
   onPress,
   accessibilityLabel = label,
 }: ChipProps): ReactNode {
@@ -38,9 +40,9 @@ export function Chip({
 
   return (
     <Pressable
-      role={isSelected === undefined ? 'button' : 'checkbox'}
+      role={role}
       aria-label={accessibilityLabel}
-      aria-checked={isSelected}
+      aria-checked={role === 'checkbox' ? isSelected : undefined}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.touchTarget, pressed && styles.pressed]}
     >

@@ -32,3 +32,18 @@ export function countTags(songs: readonly { tags: readonly string[] }[]): TagCou
   const counts = [...countByKey.values()];
   return orderBy(counts, ['songCount', ({ tag }) => tag.toLowerCase()], ['desc', 'asc']);
 }
+
+export interface TagEdit {
+  addedTags: string[];
+  removedTags: string[];
+}
+
+export function applyTagEdit(
+  tags: readonly string[],
+  { addedTags, removedTags }: TagEdit,
+): string[] {
+  return [
+    ...tags.filter((tag) => !hasTag(removedTags, tag)),
+    ...addedTags.filter((tag) => !hasTag(tags, tag)),
+  ];
+}

@@ -1,12 +1,58 @@
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { memo, type ReactNode, useCallback, useState } from 'react';
+import { Keyboard } from 'react-native';
 
+import { EmptyState } from '@/components/EmptyState';
+import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
-import { TitleHeader } from '@/components/TitleHeader';
+import { SplitView } from '@/components/SplitView';
+import type { SongSummary } from '@/db/repositories/songSummaries';
+import { SongView } from '@/features/song/SongView';
+import { useWidthClass } from '@/theme';
+
+import { EmptyLibrary } from './EmptyLibrary';
+import { LibraryPane } from './LibraryPane';
+import { useLibrarySongs } from './useLibrarySongs';
 
 export function LibraryScreen(): ReactNode {
+  const library = useLibrarySongs();
+  const isExpanded = useWidthClass() === 'expanded';
+  const [openSongId, setOpenSongId] = useState<string | null>(null);
+
+  const openSong = useCallback(
+    ({ id }: SongSummary) => {
+      Keyboard.dismiss();
+      if (isExpanded) setOpenSongId(id);
+      else router.navigate(`/songs/${id}`);
+    },
+    [isExpanded],
+  );
+
+  function renderSongs(songs: SongSummary[]): ReactNode {
+    if (songs.length === 0) return <EmptyLibrary />;
+    const list = (
+      <LibraryPane
+        library={library}
+        songs={songs}
+        openSongId={isExpanded ? openSongId : null}
+        onOpenSong={openSong}
+      />
+    );
+    return <SplitView list={list} detail={<SongPane songId={openSongId} />} />;
+  }
+
   return (
     <Screen>
-      <TitleHeader title="Library" />
+      <QueryBoundary query={library.songsQuery} errorTitle="Couldn't read your songs">
+        {renderSongs}
+      </QueryBoundary>
     </Screen>
   );
 }
+
+/** Memoized, so that typing a search does not render the chart again. */
+const SongPane = memo(function SongPane({ songId }: { songId: string | null }): ReactNode {
+  if (songId === null)
+    return <EmptyState title="Pick a song" message="Its chart opens here, in your key." />;
+  return <SongView songId={songId} isEmbedded />;
+});

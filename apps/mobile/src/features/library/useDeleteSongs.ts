@@ -1,10 +1,10 @@
 import { formatSongCount, TRASH_RETENTION_DAYS } from '@standlight/core';
 
 import { useDialogs } from '@/components/sheets/DialogProvider';
-import { showToast } from '@/components/toast/toastStore';
 import { deleteEntities, restoreEntities } from '@/db/entityWrites';
 import { listAffectedSetlistNames } from '@/db/repositories/trash';
 import type { Song } from '@/db/schema';
+import { useUndoableWrite } from '@/db/useUndoableWrite';
 import { useWrite } from '@/db/useWrite';
 
 type SongReference = Pick<Song, 'id' | 'title'>;
@@ -19,6 +19,7 @@ export function describeSongs(songs: SongReference[]): string {
 export function useDeleteSongs(): (songs: SongReference[]) => Promise<boolean> {
   const { confirmAction } = useDialogs();
   const runWrite = useWrite();
+  const runUndoableWrite = useUndoableWrite();
 
   return async (songs) => {
     const ids = songs.map(({ id }) => id);
@@ -34,16 +35,11 @@ export function useDeleteSongs(): (songs: SongReference[]) => Promise<boolean> {
     });
     if (!isConfirmed) return false;
 
-    const { isSaved } = await runWrite((transaction) => deleteEntities(transaction, 'song', ids));
-    if (!isSaved) return false;
-    showToast({
+    return runUndoableWrite({
       message: `Moved ${describeSongs(songs)} to Trash`,
-      action: {
-        label: 'Undo',
-        onPress: () => runWrite((transaction) => restoreEntities(transaction, 'song', ids)),
-      },
+      applyChange: (transaction) => deleteEntities(transaction, 'song', ids),
+      revertChange: (transaction) => restoreEntities(transaction, 'song', ids),
     });
-    return true;
   };
 }
 

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/Icon';
 import { Logo } from '@/components/Logo';
 import { Text } from '@/components/Text';
+import { SidebarFolders } from '@/features/library/SidebarFolders';
 import { createStyles, fontFamily, radius, size, spacing } from '@/theme';
 
 import type { TabItem } from './tabItems';
@@ -50,6 +51,7 @@ export function Sidebar({ items }: { items: TabItem[] }): ReactNode {
             );
           })}
         </View>
+        <SidebarFolders />
       </ScrollView>
     </View>
   );

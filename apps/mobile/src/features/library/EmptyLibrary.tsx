@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { TitleHeader } from '@/components/TitleHeader';
+
+import { buildAddSongActions } from './addSongActions';
+import { useTrashItems } from './useTrashItems';
+
+export function EmptyLibrary(): ReactNode {
+  const { data: trashItems = [] } = useTrashItems();
+  // Most people start by importing, so that action comes first here.
+  const actions = buildAddSongActions().reverse();
+  return (
+    <>
+      <TitleHeader title="Library">
+        {trashItems.length > 0 && (
+          <IconButton
+            icon={Trash}
+            label="Trash"
+            color="textSecondary"
+            onPress={() => router.navigate('/trash')}
+          />
+        )}
+      </TitleHeader>
+      <EmptyState
+        title="Add your first song"
+        message="Bring your whole library from another app, paste a chart from a website, or write your own."
+      >
+        {actions.map(({ label, icon, onPress }, index) => (
+          <Button
+            key={label}
+            label={label}
+            icon={icon}
+            variant={index === 0 ? 'primary' : 'secondary'}
+            onPress={onPress}
+          />
+        ))}
+      </EmptyState>
+    </>
+  );
+}

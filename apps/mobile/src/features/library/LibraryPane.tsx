@@ -1,0 +1,94 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+import { SearchField } from '@/components/SearchField';
+import type { SongSummary } from '@/db/repositories/songSummaries';
+import { spacing } from '@/theme';
+
+import { FilterBar } from './FilterBar';
+import { LibraryHeader } from './LibraryHeader';
+import { NoMatches } from './NoMatches';
+import { SelectionBar } from './SelectionBar';
+import { SelectionHeader } from './SelectionHeader';
+import { SongList } from './SongList';
+import type { LibrarySongs } from './useLibrarySongs';
+import { useSongSelection } from './useSongSelection';
+
+interface LibraryPaneProps {
+  library: LibrarySongs;
+  songs: SongSummary[];
+  openSongId: string | null;
+  onOpenSong: (song: SongSummary) => void;
+}
+
+export function LibraryPane({
+  library,
+  songs,
+  openSongId,
+  onOpenSong,
+}: LibraryPaneProps): ReactNode {
+  const { isComplete, matches, listKey, filter, query, setQuery } = library;
+  const { selectedIds, selectSongs, toggleSong, endSelection } = useSongSelection();
+  const selectedSongs = selectedIds && songs.filter(({ id }) => selectedIds.has(id));
+
+  return (
+    <>
+      {selectedSongs ? (
+        <SelectionHeader
+          selectedSongs={selectedSongs}
+          listedSongs={matches.map(({ song }) => song)}
+          onChange={selectSongs}
+          onClose={endSelection}
+        />
+      ) : (
+        <LibraryHeader folderId={filter.folder?.id} />
+      )}
+      <View style={styles.searchRow}>
+        <View style={styles.fill}>
+          <SearchField
+            placeholder="Search titles, artists, lyrics"
+            value={query}
+            onChangeText={setQuery}
+          />
+        </View>
+        {!selectedSongs && (
+          <IconButton
+            icon={ListChecks}
+            label="Select songs"
+            color="textSecondary"
+            onPress={() => selectSongs([])}
+          />
+        )}
+      </View>
+      <FilterBar filter={filter} songCount={isComplete ? songs.length : undefined} />
+      <View style={styles.fill}>
+        {matches.length === 0 ? (
+          <NoMatches library={library} />
+        ) : (
+          <SongList
+            matches={matches}
+            query={query}
+            scrollResetKey={listKey}
+            checkedIds={selectedIds}
+            openSongId={selectedIds ? null : openSongId}
+            onPressSong={selectedIds ? toggleSong : onOpenSong}
+            onLongPressSong={toggleSong}
+          />
+        )}
+      </View>
+      {selectedSongs && <SelectionBar songs={selectedSongs} onApplied={endSelection} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  searchRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.md,
+  },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,100 @@
+import type { LucideIcon } from 'lucide-react-native';
+import FolderInput from 'lucide-react-native/icons/folder-input';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import Tag from 'lucide-react-native/icons/tag';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+import { Pressable } from 'react-native';
+
+import { BottomBar } from '@/components/BottomBar';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import type { SongSummary } from '@/db/repositories/songSummaries';
+import { useAddToSetlist } from '@/features/setlists/useAddToSetlist';
+import { type ColorName, createStyles, DISABLED_OPACITY, radius, size, spacing } from '@/theme';
+
+import { useBulkEdits } from './useBulkEdits';
+import { useDeleteSongs } from './useDeleteSongs';
+
+interface SelectionBarProps {
+  songs: SongSummary[];
+  /** Called after an action was applied to `songs`. */
+  onApplied: () => void;
+}
+
+interface SelectionAction {
+  label: string;
+  accessibilityLabel?: string;
+  icon: LucideIcon;
+  color?: ColorName;
+  applyAction: () => Promise<boolean>;
+}
+
+export function SelectionBar({ songs, onApplied }: SelectionBarProps): ReactNode {
+  const styles = useStyles();
+  const { tagSongs, moveSongs } = useBulkEdits();
+  const addToSetlist = useAddToSetlist();
+  const deleteSongs = useDeleteSongs();
+  const [isBusy, setIsBusy] = useState(false);
+  const isDisabled = isBusy || songs.length === 0;
+
+  const actions: SelectionAction[] = [
+    { label: 'Tag', icon: Tag, applyAction: () => tagSongs(songs) },
+    { label: 'Move', icon: FolderInput, applyAction: () => moveSongs(songs) },
+    {
+      label: 'Setlist',
+      accessibilityLabel: 'Add to setlist',
+      icon: ListPlus,
+      applyAction: () => addToSetlist(songs.map(({ id }) => id)),
+    },
+    { label: 'Delete', icon: Trash, color: 'error', applyAction: () => deleteSongs(songs) },
+  ];
+
+  async function runAction(applyAction: SelectionAction['applyAction']): Promise<void> {
+    setIsBusy(true);
+    const isApplied = await applyAction();
+    setIsBusy(false);
+    if (isApplied) onApplied();
+  }
+
+  return (
+    <BottomBar>
+      {actions.map(
+        ({ label, accessibilityLabel = label, icon, color = 'textPrimary', applyAction }) => (
+          <Pressable
+            key={label}
+            role="button"
+            aria-label={accessibilityLabel}
+            disabled={isDisabled}
+            onPress={() => void runAction(applyAction)}
+            style={({ pressed }) => [
+              styles.action,
+              pressed && styles.pressed,
+              isDisabled && styles.disabled,
+            ]}
+          >
+            <Icon icon={icon} color={color} size={20} />
+            <Text variant="caption" color={color} maxFontSizeMultiplier={1.4}>
+              {label}
+            </Text>
+          </Pressable>
+        ),
+      )}
+    </BottomBar>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  action: {
+    flex: 1,
+    minHeight: size.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.md,
+    backgroundColor: colors.surfaceRaised,
+  },
+  pressed: { backgroundColor: colors.surfacePressed },
+  disabled: { opacity: DISABLED_OPACITY },
+}));

@@ -1,0 +1,54 @@
+import { router, useIsFocused, usePathname } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+import { SectionLabel } from '@/components/SectionLabel';
+import { spacing } from '@/theme';
+
+import { setFolderFilter, useFolderFilterStore } from './folderFilterStore';
+import { FolderRow } from './FolderRow';
+import { FolderTree } from './FolderTree';
+import { useFolderActions } from './useFolderActions';
+import { useSongCatalog } from './useSongCatalog';
+
+export function SidebarFolders(): ReactNode {
+  const songs = useSongCatalog(useIsFocused()).data;
+  const pathname = usePathname();
+  const filterFolderId = useFolderFilterStore((state) => state.folderId);
+  const selectedFolderId = pathname === '/' ? filterFolderId : null;
+  const { promptNewFolder } = useFolderActions();
+
+  function toggleFolder(folderId: string): void {
+    setFolderFilter(folderId === selectedFolderId ? null : folderId);
+    if (pathname === '/trash') router.dismissTo('/');
+    else router.navigate('/');
+  }
+
+  return (
+    <View>
+      <View style={styles.header}>
+        <SectionLabel>Folders</SectionLabel>
+        <IconButton icon={Plus} label="New folder" color="textTertiary" onPress={promptNewFolder} />
+      </View>
+      <FolderTree songs={songs} selectedFolderId={selectedFolderId} onSelect={toggleFolder} />
+      <FolderRow
+        name="Trash"
+        icon={Trash}
+        isSelected={pathname === '/trash'}
+        onPress={() => router.navigate('/trash', { withAnchor: true })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: spacing.sm,
+  },
+});
