@@ -4,7 +4,7 @@ import { createChart } from './chordSymbols';
 import { parseDirective } from './directives';
 import type { Chart, ChartLine } from './model';
 import { parseSectionLabel } from './sectionLabel';
-import { formatSegments, joinLyrics, parseSegments } from './segments';
+import { formatSegments, parseSegments } from './segments';
 import { parseSourceLines, splitLines } from './sourceLines';
 import { isTabLine } from './tablature';
 
@@ -20,11 +20,14 @@ export function parseChordPro(source: string, notation?: Notation): Chart {
 export function parseContentLine(text: string): ChartLine {
   if (isTabLine(text)) return { type: 'tab', text };
   const segments = parseSegments(text);
-  const mayHaveBareChords =
-    !text.includes('[') || (text.includes('|') && /[A-Z]/.test(joinLyrics(segments)));
+  const mayHaveBareChords = !text.includes('[') || (text.includes('|') && hasCapital(segments));
   const isChordRow =
     mayHaveBareChords && parseChordRow(text)?.isAmbiguous === false && !parseSectionLabel(text);
   return isChordRow ? { type: 'chords', text } : { type: 'lyric', segments };
+}
+
+function hasCapital(segments: Segment[]): boolean {
+  return segments.some(({ lyric }) => lyric !== lyric.toLowerCase());
 }
 
 export function formatChordProLine(line: ChartLine): string {

@@ -19,6 +19,9 @@ export interface ChordRow {
   isAmbiguous: boolean;
 }
 
+/** Starts a lyric that would otherwise read as a chord line. The reader does not show it. */
+export const LYRIC_ESCAPE = '[]';
+
 const MIN_CHORD_RATIO = 0.7;
 const BRACKET = /\[[^[\]]*\]/g;
 const THREE_WORDS = /^.{0,12} [a-z]{0,9}[hnptvwyz][a-z]{1,9} [a-z]{1,9} [a-z]{3}/;
@@ -45,10 +48,9 @@ function hasInlineChords(text: string, tokens: Token[]): boolean {
   const hasBars = tokens.some((token) => token.kind === 'bar');
   return tokens.some(({ text: group, start }) => {
     if (group[0] !== '[') return false;
+    const isChord = splitChord(group.slice(1, -1)) !== null || isNoChord(group.slice(1, -1));
     const neighbors = text.charAt(start - 1) + text.charAt(start + group.length);
-    return (
-      group === '[]' || /\p{L}/u.test(neighbors) || (!hasBars && splitChord(group.slice(1, -1)))
-    );
+    return group === LYRIC_ESCAPE || /\p{L}/u.test(neighbors) || (!hasBars && isChord);
   });
 }
 

@@ -1,8 +1,8 @@
 import { formatChordProLine } from './chordPro';
-import { tokenizeChordRow } from './chordRow';
+import { LYRIC_ESCAPE, parseChordRow, tokenizeChordRow } from './chordRow';
 import { collectChords } from './chordSymbols';
 import { type ClassifiedLine, classifyLines } from './classifyLines';
-import { getBracketContent, WORD_PADDING } from './mergeChordRow';
+import { getBracketContent, splitColumns, WORD_PADDING } from './mergeChordRow';
 import type { Chart, ChartLine, Segment } from './model';
 import { parseCommentLabel, parseSectionLabel } from './sectionLabel';
 import { formatBracket, joinLyrics } from './segments';
@@ -43,7 +43,9 @@ function formatSingleRow(line: ChartLine): string {
     const heading = `[${line.value}]`;
     if (parseCommentLabel(line.value) && parseSectionLabel(heading) === line.value) return heading;
   }
-  return formatChordProLine(line);
+  const text = formatChordProLine(line);
+  const looksLikeChords = line.type === 'lyric' && parseChordRow(text)?.isAmbiguous === false;
+  return looksLikeChords && !parseSectionLabel(text) ? LYRIC_ESCAPE + text : text;
 }
 
 function canStack(segments: Segment[], lines: ChartLine[], index: number): boolean {
@@ -67,7 +69,7 @@ function stackLine(segments: Segment[]): StackedLine {
   segments.forEach((segment, index) => {
     const symbol = symbols[index] ?? '';
     const lyric = segment.lyric.normalize('NFC').replaceAll('\t', ' ');
-    const lyricWidth = [...lyric].length;
+    const lyricWidth = splitColumns(lyric).length;
     const width = Math.max(lyricWidth, symbol ? symbol.length + 1 : 0);
     if (lyric) isInWord = !lyric.endsWith(' ');
     const padding = isInWord && index < lastWordIndex ? WORD_PADDING : ' ';

@@ -1,7 +1,7 @@
 import { parseKey } from '../chords';
 import { createDirective } from './directives';
 import { parseCapo } from './metadata';
-import type { DirectiveLine } from './model';
+import type { ChartLine, DirectiveLine } from './model';
 
 const DIRECTIVE_BY_FIELD: [RegExp, string][] = [
   [/^(?:title|song|song (?:title|name)|titel|titre|t[ií]tulo|titolo|canci[oó]n)$/, 'title'],
@@ -25,12 +25,14 @@ const CAPO_MENTION =
 const KEY_MENTION = /(?:play(?:ed)? in|key of) [A-H][#b]?m?(?!\w)/gi;
 const MAX_CAPO_LINE_LENGTH = 80;
 
+const CHORDPRO_DIRECTIVE =
+  /_|^(?:(?:sub)?title|artist|key|capo|tempo|time|transpose|comment|chorus|define|chord|col\w*|np)$/;
 const SERVICE_KEYWORD = /ccli|©|\(c\)|copyright| KEY |_BREAK|\{\{/i;
 const DIRECTIVE_BY_SERVICE_LINE: [RegExp, string][] = [
   [/^CCLI[ -](?:Song|Lied)\D{0,10}(\d+)$/i, 'ccli'],
   [/^CCLI[ -]Li[cz]en\D{0,12}(\d+)$/i, 'ccli_license'],
   [/^(?:(?:copyright )?©|(?:copyright(?: \(c\))?|\(c\))(?= \d{4}))(.+)$/i, 'copyright'],
-  [/^(?=.{0,200}www\.ccli\.)(.+)$/, 'footer'],
+  [/^(?=[^{]{0,200}www\.ccli\.)(.+)$/, 'footer'],
   [/^TRANSPOSE KEY ([+-]?\d+)$/, 'transpose'],
   [/^REDEFINE KEY ([+-]?\d+)$/, 'x_redefine_key'],
   [/^\{{0,2}COLUMN_BREAK\}{0,2}$/, 'column_break'],
@@ -59,6 +61,7 @@ function parseNamedField(text: string): DirectiveLine | null {
 
   const name = DIRECTIVE_BY_FIELD.find(([pattern]) => pattern.test(fieldName))?.[1];
   if (!name || (name !== 'title' && CAPO_MENTION.test(value))) return null;
+  if ((name === 'time' || name === 'tempo') && value && !/\d/.test(value)) return null;
   return name.endsWith('key') && value && !parseKey(value) ? null : createDirective(name, value);
 }
 
@@ -80,4 +83,11 @@ export function parseServiceLine(line: string): DirectiveLine | null {
     if (match) return createDirective(name, match[1]?.trim());
   }
   return null;
+}
+
+/** Shows a Planning Center note such as `{Drums in}`, which reads as an unknown directive. */
+export function convertBracedNote(line: ChartLine): ChartLine {
+  if (line.type !== 'directive' || CHORDPRO_DIRECTIVE.test(line.name)) return line;
+  const note = /^\{([^:]+)\}$/.exec(line.text.trim())?.[1];
+  return note ? createDirective('comment', note) : line;
 }

@@ -5,6 +5,16 @@ import { createSegment, createTextSegment } from './segments';
 /** Fills a word where the chord above it is wider than its syllable, so that it can be removed. */
 export const WORD_PADDING = '·';
 
+const WIDE_CHARACTER = /[\u2e80-\ua4cf\uac00-\ud7a3\uf900-\ufaff\uff00-\uff60]/;
+
+/** Returns the text of each monospace column. A CJK character fills two; the second is empty. */
+export function splitColumns(text: string): string[] {
+  if (!WIDE_CHARACTER.test(text)) return [...text];
+  return [...text].flatMap((character) =>
+    WIDE_CHARACTER.test(character) ? [character, ''] : character,
+  );
+}
+
 /** Returns what a token of a chord line becomes between ChordPro's brackets. */
 export function getBracketContent({ kind, text }: Token): string {
   if (text.startsWith('[')) return text.slice(1, -1);
@@ -20,7 +30,7 @@ export function createChordSegments(tokens: Token[]): Segment[] {
 
 /** Anchors each token to the character of `lyricLine` in its column, or past the lyric's end. */
 export function mergeChordRow(tokens: Token[], lyricLine: string): Segment[] {
-  const characters = [...lyricLine.trimEnd()];
+  const characters = splitColumns(lyricLine.trimEnd());
   const sliceLyric = (start: number, end?: number): string => characters.slice(start, end).join('');
 
   const leadingLyric = sliceLyric(0, tokens[0]?.start);

@@ -16,6 +16,7 @@ describe('parseChordsOverLyrics', () => {
     ['non-breaking spaces', 'G\u00a0\u00a0\u00a0C\nRow\u00a0on', '[G]Row [C]on'],
     ['site markup', '[tab][ch]G[/ch]   [ch]C[/ch]\nRow on[/tab]', '[G]Row [C]on'],
     ['decomposed accents', 'G    C\nCafe\u0301 noir', '[G]Café [C]noir'],
+    ['double-width characters', 'G   C\n划船回家', '[G]划船[C]回家'],
     ['double spacing', 'G\n\nRow on\n\nC\n\nSail on', '[G]Row on\n[C]Sail on'],
     ['a label and a repeat count', 'Intro: Em C (x2)', '{comment: Intro}\n[Em] [C] [*(x2)]'],
     ['dashed chords', 'C-G-Am', '[C] [*-] [G] [*-] [Am]'],
@@ -40,7 +41,7 @@ describe('parseChordsOverLyrics', () => {
     },
   );
 
-  it.each(['e|--0--2\\0--|\nB|--1--3/5--|', '   G\ne|--3--|', 'G: 320003'])(
+  it.each(['e|--0--2\\0--|\nB|--1--3/5--|', '   G\ne|--3--|', 'E|-0-|', 'G: 320003'])(
     'keeps "%s" verbatim as tablature',
     (text) => {
       expect(convertText(text)).toBe(`{start_of_tab}\n${text}\n{end_of_tab}`);

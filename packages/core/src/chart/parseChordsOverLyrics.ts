@@ -3,7 +3,7 @@ import { partition } from 'es-toolkit';
 import type { Notation } from '../chords';
 import { findCommentChords } from '../chords/tokens';
 import { parseContentLine } from './chordPro';
-import type { ChordRow } from './chordRow';
+import { type ChordRow, LYRIC_ESCAPE } from './chordRow';
 import { createChart } from './chordSymbols';
 import {
   type ClassifiedLine,
@@ -50,7 +50,7 @@ function isPlainCredit({ text, chartLines }: ClassifiedLine): boolean {
 }
 
 /** Tells whether the chords of `upperLine` belong above the lyric of `lowerLine`. */
-function isPair(upperLine?: ClassifiedLine, lowerLine?: ClassifiedLine): boolean {
+export function isPair(upperLine?: ClassifiedLine, lowerLine?: ClassifiedLine): boolean {
   if (!upperLine?.row || lowerLine?.kind !== 'lyric') return false;
   const kind = getSectionKind(upperLine.row.label ?? '');
   if (kind === 'intro' || kind === 'instrumental' || upperLine.row.tokens.length === 0)
@@ -59,7 +59,7 @@ function isPair(upperLine?: ClassifiedLine, lowerLine?: ClassifiedLine): boolean
 }
 
 /** Removes the blank line that some sites put after each line, or after each chord line. */
-function removeDoubleSpacing(lines: ClassifiedLine[]): ClassifiedLine[] {
+export function removeDoubleSpacing(lines: ClassifiedLine[]): ClassifiedLine[] {
   const isBlank = (index: number): boolean => (lines[index]?.kind ?? 'blank') === 'blank';
   const separatesPair = (index: number): boolean =>
     isBlank(index) && isPair(lines[index - 1], lines[index + 1]);
@@ -113,8 +113,11 @@ function createHeading(label: string): ChartLine {
   return createDirective('comment', label);
 }
 
-/** An empty bracket keeps a lyric that looks like chords from being read as them in ChordPro. */
-function createLyricLine(text: string): ChartLine {
+/** Keeps `LYRIC_ESCAPE` on exactly the lyrics that ChordPro would read as chords without it. */
+function createLyricLine(source: string): ChartLine {
+  const text = source.startsWith(LYRIC_ESCAPE) ? source.slice(LYRIC_ESCAPE.length) : source;
   const line = parseContentLine(text);
-  return line.type === 'chords' ? { type: 'lyric', segments: parseSegments(`[]${text}`) } : line;
+  if (line.type === 'chords')
+    return { type: 'lyric', segments: parseSegments(LYRIC_ESCAPE + text) };
+  return line;
 }

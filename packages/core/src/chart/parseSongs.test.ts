@@ -74,6 +74,16 @@ describe('parseSong', () => {
     });
   });
 
+  it("reads Planning Center's notes and key changes", () => {
+    expect(parseSong('{Drums in}\nG\nRow\nTRANSPOSE KEY +2\nG\non').body).toBe(
+      '{comment: Drums in}\n[G]Row\n{transpose: +2}\n[G]on',
+    );
+  });
+
+  it('ignores spaces at the end of lines', () => {
+    expect(parseSong('{soc} \n[G]Row  \n \n[C]on').body).toBe('{soc}\n[G]Row\n\n[C]on');
+  });
+
   it('keeps a song whose tempo is out of range', () => {
     expect(parseSong('{tempo: 900}\n[G]Row').tempo).toBeNull();
   });

@@ -2,10 +2,11 @@ import { dropRightWhile, dropWhile, mapKeys, sumBy, uniq } from 'es-toolkit';
 
 import { type Key, type Notation, parseKey } from '../chords';
 import { MAX_ARTIST_LENGTH, MAX_BODY_BYTES, MAX_TITLE_LENGTH } from '../library/limits';
-import { formatChordPro, splitInlineDirectives } from './chordPro';
+import { formatChordProLine, splitInlineDirectives } from './chordPro';
 import type { LineOverrides } from './classifyLines';
 import { getDirectiveValues, isDirective, parseDirective } from './directives';
 import { getTransposePreference } from './displaySong';
+import { convertBracedNote } from './headerFields';
 import { countHeaderLines, detectSoundingKey, parseCapo, parseTransposition } from './metadata';
 import type { Chart, ChartLine } from './model';
 import { parseChordsOverLyrics } from './parseChordsOverLyrics';
@@ -47,7 +48,8 @@ export class SongTooLargeError extends Error {
   }
 }
 
-const TAG_DIRECTIVES = ['tag', 'tags', 'x_tag', 'topic', 'keywords'];
+export const TAG_DIRECTIVES = ['tag', 'tags', 'x_tag', 'topic', 'keywords'];
+const CHORDPRO_HEADER = /\{(?:\w{1,30}:|title )/i;
 const CREDIT_PREFIX = /^(?:(?:words|music|lyrics|and|&) ){0,3}by:? /i;
 
 /** Reads each song in chart text of either format. Throws `SongTooLargeError`. */
@@ -78,6 +80,7 @@ export function parseSong(text: string, options: ParseSongOptions = {}): ParsedS
   assertBodySize(text);
   const { lines, notation } = parseChordsOverLyrics(text, { overrides: options.overrides });
   const chart = { lines: lines.flatMap(splitInlineDirectives), notation };
+  if (!CHORDPRO_HEADER.test(text)) chart.lines = chart.lines.map(convertBracedNote);
 
   const fields = {
     ...extractNames(chart, options.fallbackTitle ?? ''),
@@ -87,7 +90,9 @@ export function parseSong(text: string, options: ParseSongOptions = {}): ParsedS
     durationSeconds: extractFirstValue(chart, 'duration', readDuration),
     tags: readTags(TAG_DIRECTIVES.flatMap((name) => extractValues(chart, name))),
   };
-  const body = formatChordPro({ lines: trimBlankLines(chart.lines), notation });
+  const body = trimBlankLines(chart.lines)
+    .map((line) => formatChordProLine(line).trimEnd())
+    .join('\n');
   assertBodySize(body);
   return { ...fields, body, notation };
 }
@@ -98,7 +103,7 @@ function assertBodySize(text: string): void {
   }
 }
 
-function countUtf8Bytes(text: string): number {
+export function countUtf8Bytes(text: string): number {
   const multiByteCount = text.match(/[\u0080-\uffff]/g)?.length ?? 0;
   const threeByteCount = text.match(/[\u0800-\ud7ff\ue000-\uffff]/g)?.length ?? 0;
   return text.length + multiByteCount + threeByteCount;

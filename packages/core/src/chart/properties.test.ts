@@ -11,7 +11,7 @@ import { parseChordsOverLyrics } from './parseChordsOverLyrics';
 import { parseSong } from './parseSongs';
 import { transposeChart } from './transposeChart';
 
-fc.configureGlobal({ seed: 1, numRuns: 300 });
+fc.configureGlobal({ seed: 1, numRuns: 1000 });
 
 function joinArray(item, separator, maxLength) {
   return fc.array(item, { minLength: 1, maxLength }).map((items) => items.join(separator));
@@ -61,8 +61,8 @@ function listRoots(lines, offset = 0) {
 }
 
 describe('any text', () => {
-  it('imports and displays with consecutive line indexes', () => {
-    fc.assert(
+  it('imports and displays with consecutive line indexes', async () => {
+    await fc.assert(
       fc.property(arbitraryText, semitones, (text, transpose) => {
         const { lines } = displaySong(parseSong(text), { transpose });
         expect(lines.map(({ lineIndex }) => lineIndex)).toEqual([...lines.keys()]);
@@ -70,8 +70,8 @@ describe('any text', () => {
     );
   });
 
-  it('has chord ranges that point at their symbols', () => {
-    fc.assert(
+  it('has chord ranges that point at their symbols', async () => {
+    await fc.assert(
       fc.property(
         arbitraryText,
         fc.constantFrom('chordpro', 'chordsOverLyrics'),
@@ -87,16 +87,16 @@ describe('any text', () => {
 });
 
 describe('any chart', () => {
-  it('is written back as the same ChordPro', () => {
-    fc.assert(
+  it('is written back as the same ChordPro', async () => {
+    await fc.assert(
       fc.property(body, (source) => {
         expect(formatChordPro(parseChordPro(source))).toBe(source);
       }),
     );
   });
 
-  it('changes only in spacing through chords over lyrics', () => {
-    fc.assert(
+  it('changes only in spacing through chords over lyrics', async () => {
+    await fc.assert(
       fc.property(body, (source) => {
         const chart = parseChordsOverLyrics(formatChordsOverLyrics(parseChordPro(source)));
         expect(formatChordPro(chart).replaceAll(' ', '')).toBe(source.replaceAll(' ', ''));
@@ -104,8 +104,8 @@ describe('any chart', () => {
     );
   });
 
-  it('has every root moved by a transposition', () => {
-    fc.assert(
+  it('has every root moved by a transposition', async () => {
+    await fc.assert(
       fc.property(body, semitones, (source, offset) => {
         const chart = parseChordPro(source, 'letter');
         expect(listRoots(transposeChart(chart, offset).lines)).toEqual(
@@ -115,8 +115,8 @@ describe('any chart', () => {
     );
   });
 
-  it('has no Cb, Fb, E#, B# or double accidental after a transposition', () => {
-    fc.assert(
+  it('has no Cb, Fb, E#, B# or double accidental after a transposition', async () => {
+    await fc.assert(
       fc.property(body, fc.integer({ min: 1, max: 11 }), (source, offset) => {
         const { lines } = transposeChart(parseChordPro(source), offset);
         expect(collectChords(lines).join(' ')).not.toMatch(/[CF]b|[EB]#|##|bb/);
@@ -124,8 +124,8 @@ describe('any chart', () => {
     );
   });
 
-  it('sounds the same under any capo', () => {
-    fc.assert(
+  it('sounds the same under any capo', async () => {
+    await fc.assert(
       fc.property(body, fc.constantFrom(...listKeys(false)), fc.nat(11), (source, key, capo) => {
         const song = { body: source, originalKey: null, notation: 'letter' } as const;
         expect(listRoots(displaySong(song, { capo }, key).lines, capo)).toEqual(
@@ -135,8 +135,8 @@ describe('any chart', () => {
     );
   });
 
-  it('has the same lines in any key and as Nashville numbers', () => {
-    fc.assert(
+  it('has the same lines in any key and as Nashville numbers', async () => {
+    await fc.assert(
       fc.property(body, semitones, fc.boolean(), (source, transpose, nashville) => {
         const song = { body: source, originalKey: 'C', notation: 'letter' } as const;
         const listTypes = (preference) =>

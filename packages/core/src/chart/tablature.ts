@@ -2,12 +2,13 @@ const STRING_NAME = /^\s{0,40}[{(]?(?:[A-Ha-h][#b]?|[1-6])\s{0,6}[|:[>/)]{0,2}\s
 const CHORD_BETWEEN_DASHES = /[-| ][A-G][#b]?(?:m|maj|sus|add)?\d?[-| /]/g;
 const FINGERING = /(?:^|[\s:=|([-])(?:[\dxX]{6}|(?:[\dxX]\d?[ -]){5}[\dxX]\d?)(?:$|[\s|)\],])/;
 const CHORD_NAME_START = /^\W{0,40}(?:[Cc]hords?:|[A-H](?![a-z]{4})|[a-h][#\d])/;
-const DASHLESS_STRING = /^[A-Ga-g]\|[ \d^~/\\hp|]{12,}$/;
+const SPARSE_STRING = /^[A-Ga-g][#b]?\| {0,40}[-\d][- \d^~/\\hpbx|]{2,}$/;
 const MIN_DASH_COUNT = 4;
 
 /** Tells whether `text` is one string of a tablature staff, such as `e|--0--2--|`. */
 export function isTabLine(text: string): boolean {
-  if (!text.includes('-')) return text.includes('|') && DASHLESS_STRING.test(text.trim());
+  if (text.includes('|') && SPARSE_STRING.test(text.trim())) return true;
+  if (!text.includes('-')) return false;
   const dashCount = text.split('-').length - 1;
   if (dashCount < MIN_DASH_COUNT) return false;
 

@@ -30,6 +30,7 @@ describe('transposeChart', () => {
 
   it.each([
     ['German', '{key: F}\n[F]Leiser [B]Wind am [H7]Tor', '{key: G}\n[G]Leiser [C]Wind am [C#7]Tor'],
+    ['letter', '[C] [Do7] [G]', '[D] [Eo7] [A]'],
     ['Czech', '[Ami] [E7]', '[Hmi] [F#7]'],
     ['solfège', '[Do] [SOL7/SI] [lam]', '[Re] [LA7/DO#] [sim]'],
   ])('stays in %s notation', (_notation, source, expectedSource) => {

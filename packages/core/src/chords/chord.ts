@@ -33,7 +33,7 @@ const SUFFIX_PART = [
   '[#b♯♭](?=\\d)|(?<=\\d)[#b♯♭](?!\\d)',
   '/(?=[#b+-]?\\d|maj|add|sus)|(?<=\\d),(?=[#b\\d])',
   ' (?=\\(?(?:add|sus|no|[#b]?\\d))',
-  '[-+°ºøØΔ∆^()]',
+  '(?<!-)-(?!-)|[+°ºøØΔ∆^()]',
 ].join('|');
 const DIMINISHED_SIGN = '(?:(?<=[A-H#b])o)?';
 const CHORD = new RegExp(
@@ -90,6 +90,13 @@ function matchChord(symbol: string): ChordSpelling | null {
     : { opening, root, suffix, slash, bass, closing };
 }
 
+/** Like `splitChord`, except that `Do7` is D diminished outside a solfège song. */
+export function splitChordInNotation(symbol: string, notation: Notation): ChordSpelling | null {
+  const spelling = splitChord(symbol);
+  const isDiminished = notation !== 'solfege' && spelling?.root === 'Do' && spelling.suffix === '7';
+  return isDiminished ? { ...spelling, root: 'D', suffix: 'o7' } : spelling;
+}
+
 export function isSolfegeName(noteName: string): boolean {
   return noteName.length > 1 && SOLFEGE_NOTES.has(noteName.toLowerCase());
 }
@@ -103,7 +110,7 @@ export function parseNoteName(noteName: string, notation: Notation): Note {
 
 /** Parses one chord, ignoring parentheses around it and footnote marks after it. */
 export function parseChord(symbol: string, notation: Notation = 'letter'): Chord | null {
-  const spelling = splitChord(symbol);
+  const spelling = splitChordInNotation(symbol, notation);
   if (!spelling) return null;
   // German and Polish charts write a minor chord as a lowercase letter.
   const isImpliedMinor = notation === 'german' && isLowercaseMinor(spelling);

@@ -1,4 +1,4 @@
-import { isSolfegeName, parseNoteName, splitChord } from './chord';
+import { isSolfegeName, parseNoteName, splitChordInNotation } from './chord';
 import { getKeySignature, getTonic, type Key } from './key';
 import { formatNote, getPitchClass, type Notation, type Note, simplifyNote } from './note';
 
@@ -11,7 +11,7 @@ export function transposeChord(
   targetKey: Key,
   notation: Notation = 'letter',
 ): string {
-  const spelling = splitChord(symbol);
+  const spelling = splitChordInNotation(symbol, notation);
   if (!spelling) return symbol;
 
   const sourceSignature = getKeySignature(sourceKey);
@@ -41,7 +41,7 @@ export function formatNashvilleNumber(
   key: Key,
   notation: Notation = 'letter',
 ): string {
-  const spelling = splitChord(symbol);
+  const spelling = splitChordInNotation(symbol, notation);
   if (!spelling) return symbol;
 
   const formatDegree = (noteName: string): string =>

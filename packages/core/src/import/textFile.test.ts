@@ -10,6 +10,7 @@ describe('importTextFile', () => {
     ['UTF-8 with a byte order mark', Buffer.from(`\ufeff${BODY}`)],
     ['UTF-16LE', Buffer.from(`\ufeff${BODY}`, 'utf16le')],
 
+    ['text with a stray NUL', Buffer.from(`${BODY}\0\n`)],
     ['Windows-1252', Buffer.from(BODY, 'latin1')],
   ])('reads %s', (_encoding, bytes) => {
     expect(importTextFile('song.cho', bytes).songs[0]?.body).toBe(BODY);

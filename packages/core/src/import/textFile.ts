@@ -1,4 +1,4 @@
-import { upperFirst } from 'es-toolkit';
+import { trimEnd, upperFirst } from 'es-toolkit';
 
 import {
   parseSong,
@@ -9,6 +9,8 @@ import {
 import { decodeText } from './decodeText';
 import { createImportResult, type ImportResult } from './importResult';
 
+const BINARY_SAMPLE_LENGTH = 2000;
+const MAX_CONTROL_RATIO = 0.05;
 const SWAPPED_BYTE_ORDER_MARK = '\ufffe';
 const OTHER_FORMAT_START =
   /^\s{0,20}(?:%PDF-|\{\\rtf|<\?xml|<!doctype|<html|\[?\s{0,20}\{\s{0,20}")/i;
@@ -41,8 +43,15 @@ function findFormatProblem(text: string): string | null {
   if (text.startsWith(SWAPPED_BYTE_ORDER_MARK)) {
     return 'This file is in big-endian UTF-16. Save it as UTF-8 and import it again.';
   }
-  const isOtherFormat = OTHER_FORMAT_START.test(text) || /\0[^\0]/.test(text);
+  const isOtherFormat = OTHER_FORMAT_START.test(text) || isBinary(text);
   return isOtherFormat ? 'This is not a chord chart. Save it as plain text or ChordPro.' : null;
+}
+
+/** A text file can end in NUL padding or have a stray control character, but not many. */
+function isBinary(text: string): boolean {
+  const sample = trimEnd(text, '\0').slice(0, BINARY_SAMPLE_LENGTH);
+  const controlCount = sample.match(/[^\P{Cc}\s]/gu)?.length ?? 0;
+  return controlCount > sample.length * MAX_CONTROL_RATIO;
 }
 
 /** Turns `songs/river-road.cho` into `River road`. */
