@@ -5,8 +5,10 @@ from contextlib import asynccontextmanager
 
 from fastapi import APIRouter, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
 
 from standlight.auth.router import router as auth_router
+from standlight.body_limit import BodyTooLargeError, add_body_limit
 from standlight.config import Settings
 from standlight.database import create_database_engine, create_session_factory
 from standlight.errors import (
@@ -16,10 +18,18 @@ from standlight.errors import (
     declare_errors,
 )
 from standlight.rate_limit import create_rate_limit_strategy
+from standlight.realtime.hub import open_connection_hub
+from standlight.realtime.router import router as realtime_router
 from standlight.redis import create_redis
+from standlight.sync.router import router as sync_router
+
+# Higher levels take several times as long and save little.
+GZIP_LEVEL = 4
 
 ROUTERS: list[APIRouter] = [
     auth_router,
+    sync_router,
+    realtime_router,
 ]
 
 
@@ -31,7 +41,9 @@ async def open_connections(app: FastAPI) -> AsyncIterator[None]:
     app.state.session_factory = create_session_factory(engine)
     app.state.redis = redis
     app.state.rate_limit_strategy = create_rate_limit_strategy(settings, redis)
-    yield
+    async with open_connection_hub(redis, settings) as connection_hub:
+        app.state.connection_hub = connection_hub
+        yield
     await redis.aclose(close_connection_pool=True)
     await engine.dispose()
 
@@ -42,7 +54,7 @@ def create_api() -> FastAPI:
         title="Standlight",
         version="1.0.0",
         lifespan=open_connections,
-        responses=declare_errors(InvalidRequestError, UnavailableError),
+        responses=declare_errors(BodyTooLargeError, InvalidRequestError, UnavailableError),
         generate_unique_id_function=lambda route: route.name,
         openapi_url=None,
     )
@@ -55,6 +67,8 @@ def create_api() -> FastAPI:
 def create_app(settings: Settings) -> FastAPI:
     app = create_api()
     app.state.settings = settings
+    add_body_limit(app)
+    app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,

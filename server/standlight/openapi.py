@@ -4,8 +4,11 @@ import json
 from pathlib import Path
 
 from standlight.main import create_api
+from standlight.realtime.schemas import build_message_schemas
 
 OUTPUT_PATH = Path(__file__).parent.parent / "openapi.json"
 
 if __name__ == "__main__":
-    OUTPUT_PATH.write_text(json.dumps(create_api().openapi(), indent=2) + "\n")
+    document = create_api().openapi()
+    document["components"]["schemas"] |= build_message_schemas()
+    OUTPUT_PATH.write_text(json.dumps(document, indent=2) + "\n")

@@ -5,7 +5,7 @@ import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 
-from arq import Worker, func
+from arq import Worker, cron, func
 
 from standlight.auth.jobs import MAX_DELIVERY_ATTEMPTS, send_challenge_mail
 from standlight.config import Settings, SmtpSettings, load_settings
@@ -13,8 +13,10 @@ from standlight.database import create_database_engine, create_session_factory
 from standlight.job_context import JobResources
 from standlight.mail.mailer import Mailer, SmtpMailer
 from standlight.redis import create_redis
+from standlight.sync.jobs import purge_trash
 
 POLL_INTERVAL_SECONDS = 0.1
+PURGE_TIMEOUT_SECONDS = 3600
 
 
 @asynccontextmanager
@@ -27,6 +29,9 @@ async def open_worker(
     worker = Worker(
         functions=[
             func(send_challenge_mail, max_tries=MAX_DELIVERY_ATTEMPTS, keep_result=0),
+        ],
+        cron_jobs=[
+            cron(purge_trash, hour=3, minute=0, timeout=PURGE_TIMEOUT_SECONDS),
         ],
         redis_pool=redis,
         queue_name=redis.default_queue_name,
