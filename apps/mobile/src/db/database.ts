@@ -23,6 +23,7 @@ export interface Transaction extends Reader {
 }
 
 export interface Database extends Reader {
+  getDeviceTime: () => number;
   /** Inside `runWrites`, use only its `transaction`; the database itself waits until it ends. */
   runTransaction: <Result>(
     runWrites: (transaction: Transaction) => Promise<Result>,
@@ -67,6 +68,7 @@ export async function openDatabase({
 
   return {
     account,
+    getDeviceTime,
     orm: createOrm((sql, parameters) =>
       mutex.runExclusive(() => connection.executeStatement(sql, parameters)),
     ),

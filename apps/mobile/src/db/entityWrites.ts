@@ -3,6 +3,7 @@ import { chunk, isUndefined, omit, omitBy } from 'es-toolkit';
 
 import type { Transaction } from './database';
 import { type DerivedSongColumn, deriveSongColumns } from './derivedColumns';
+import { sanitizeFields } from './sanitizeFields';
 import { ENTITY_TABLES, type EntityType, outbox, syncState } from './schema';
 
 type Row = Record<string, unknown>;
@@ -26,7 +27,8 @@ export interface EntityUpdate<Type extends EntityType> {
 
 /** Keeps a statement under SQLite's limit of 32,766 parameters. */
 export const MAX_ROWS_PER_STATEMENT = 500;
-const DEVICE_ONLY_FIELDS = ['localPath', 'uploadState'];
+/** The first two stay on the device, and the server sets the others. */
+const UNSENT_FIELDS = ['localPath', 'uploadState', 'createdBy', 'remotePath'];
 
 /** Returns the current time on the server's clock. */
 export async function getCorrectedTime(transaction: Transaction): Promise<number> {
@@ -46,7 +48,7 @@ export async function insertEntities<Type extends EntityType>(
     entityId: id ?? transaction.createId(),
     libraryId: libraryId ?? transaction.account.libraryId,
     updatedAt,
-    fields: fields as Row,
+    fields: sanitizeFields(fields),
   }));
   const rows = changes.map(({ entityId, libraryId, fields }) => ({
     ...buildColumnValues(fields, updatedAt),
@@ -86,7 +88,8 @@ export async function updateEntities<Type extends EntityType>(
   for (const row of rowById.values()) updatedAt = Math.max(updatedAt, row.updatedAt + 1);
 
   const changes = [];
-  for (const { id, fields, baseBodyUpdatedAt } of updates) {
+  for (const { id, fields: rawFields, baseBodyUpdatedAt } of updates) {
+    const fields = sanitizeFields(rawFields);
     const libraryId = rowById.get(id)?.libraryId;
     if (!libraryId) throw new Error(`Cannot update ${entityType} ${id}: it does not exist.`);
     await transaction.orm
@@ -139,7 +142,7 @@ export async function restoreEntities(
   await updateEntities(transaction, entityType, updates);
 }
 
-function getTable(entityType: EntityType): (typeof ENTITY_TABLES)[EntityType] {
+export function getTable(entityType: EntityType): (typeof ENTITY_TABLES)[EntityType] {
   return ENTITY_TABLES[entityType];
 }
 
@@ -175,7 +178,7 @@ async function appendToOutbox(
     .map((change) => ({
       ...change,
       changeId: transaction.createId(),
-      fields: omitBy(omit(change.fields, DEVICE_ONLY_FIELDS), isUndefined),
+      fields: omitBy(omit(change.fields, UNSENT_FIELDS), isUndefined),
     }))
     .filter((change) => Object.keys(change.fields).length > 0);
   for (const batch of chunk(rows, MAX_ROWS_PER_STATEMENT)) {
