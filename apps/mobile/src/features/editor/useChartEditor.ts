@@ -1,0 +1,68 @@
+import {
+  type ChartFormat,
+  type ChartText,
+  convertChartText,
+  insertChord,
+  insertGrid,
+  listUnknownChords,
+} from '@standlight/core';
+import { truncate } from 'es-toolkit/compat';
+import { type RefObject, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useController } from 'react-hook-form';
+
+import { useWrite } from '@/db/useWrite';
+
+import type { ChartTextAreaHandle } from './ChartTextArea';
+import { preferredFormat } from './songDraft';
+import type { SongForm } from './useSongForm';
+
+interface ChartEditor extends ChartText {
+  textAreaRef: RefObject<ChartTextAreaHandle | null>;
+  /** The form's value, which a change of `format` leaves untouched. */
+  typedText: ChartText;
+  /** The body's validation error, or else the warning about its unknown chords. */
+  message: string | null;
+  changeText: (text: string) => void;
+  changeFormat: (format: ChartFormat) => void;
+  insertChordAtCaret: (symbol: string) => void;
+  insertGridAtCaret: () => void;
+}
+
+const MAX_LISTED_CHORDS_LENGTH = 32;
+
+/** Presents the body of `form` in the selected format. */
+export function useChartEditor({ control }: SongForm, initialFormat: ChartFormat): ChartEditor {
+  const runWrite = useWrite();
+  const textAreaRef = useRef<ChartTextAreaHandle>(null);
+  const [format, setFormat] = useState(initialFormat);
+  const { field, fieldState } = useController({ control, name: 'body' });
+  const text = useMemo(() => convertChartText(field.value, format), [field.value, format]);
+  const deferredText = useDeferredValue(text);
+  const warning = useMemo(
+    () => describeUnknownChords(listUnknownChords({ text: deferredText, format })),
+    [deferredText, format],
+  );
+
+  return {
+    textAreaRef,
+    text,
+    format,
+    typedText: field.value,
+    message: fieldState.error?.message ?? warning,
+    changeText: (newText) => field.onChange({ text: newText, format }),
+    changeFormat: (newFormat) => {
+      setFormat(newFormat);
+      void runWrite((transaction) => preferredFormat.writeValue(transaction, newFormat));
+    },
+    insertChordAtCaret: (symbol) =>
+      textAreaRef.current?.editAtCaret((offset) => insertChord(text, offset, symbol, format)),
+    insertGridAtCaret: () => textAreaRef.current?.editAtCaret((offset) => insertGrid(text, offset)),
+  };
+}
+
+function describeUnknownChords(symbols: string[]): string | null {
+  if (symbols.length === 0) return null;
+  const list = truncate(symbols.join(', '), { length: MAX_LISTED_CHORDS_LENGTH, separator: ', ' });
+  const predicate = symbols.length === 1 ? "isn't a chord" : "aren't chords";
+  return `${list} ${predicate} we know. You can still save.`;
+}
