@@ -4,6 +4,7 @@ import { SheetHost } from '@/components/sheets/SheetHost';
 import { AccountContext } from '@/features/auth/AccountContext';
 import { ApiProvider } from '@/features/auth/ApiProvider';
 import { useSession } from '@/features/auth/SessionProvider';
+import { PlayRecovery } from '@/features/play/PlayRecovery';
 import { SettingsProvider } from '@/features/settings/SettingsProvider';
 
 import { AccountNavigator } from './AccountNavigator';
@@ -22,6 +23,7 @@ export function AccountLayout(): ReactNode {
             <SettingsProvider>
               <SheetHost>
                 <AccountNavigator />
+                <PlayRecovery />
               </SheetHost>
             </SettingsProvider>
           </DatabaseProvider>

@@ -6,6 +6,8 @@ export function AccountNavigator(): ReactNode {
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />
+      {/* The back swipe of iOS would compete with the swipe to the previous page. */}
+      <Stack.Screen name="play" options={{ animation: 'fade', gestureEnabled: false }} />
     </Stack>
   );
 }

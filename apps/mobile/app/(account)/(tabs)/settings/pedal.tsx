@@ -1,0 +1,1 @@
+export { PedalTestScreen as default } from '@/features/settings/PedalTestScreen';

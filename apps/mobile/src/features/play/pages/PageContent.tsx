@@ -1,0 +1,54 @@
+import { type PlayPosition, resolvePageIndex } from '@standlight/core';
+import Music from 'lucide-react-native/icons/music';
+import type { ReactNode } from 'react';
+
+import { ScrollingPage } from '../scroll/ScrollingPage';
+import { EntryNote } from './EntryNote';
+import { PageMessage } from './PageMessage';
+import type { PagesState } from './PagesContext';
+import { paginateItem } from './paginateItem';
+import { SongPage } from './SongPage';
+
+interface PageContentProps {
+  state: PagesState;
+  position: PlayPosition;
+  /** False for a page that is mounted off screen. */
+  isCurrent: boolean;
+}
+
+/** The entry's note, above the page at `position`. */
+export function PageContent(props: PageContentProps): ReactNode {
+  const { getItem, format } = props.state;
+  const { note } = getItem(props.position);
+  return (
+    <>
+      {note ? <EntryNote note={note} pageWidth={format.pageSize.width} /> : null}
+      <ChartContent {...props} />
+    </>
+  );
+}
+
+function ChartContent({ state, position, isCurrent }: PageContentProps): ReactNode {
+  const item = state.getItem(position);
+  const chart = paginateItem(item, state.format);
+  const { layout, pages } = chart;
+
+  if (!layout.pages[0]?.rows.length) {
+    const text = layout.lineCount === 0 ? 'This song has no chart yet' : 'This song has no lyrics';
+    return <PageMessage icon={Music} text={text} />;
+  }
+  if (isCurrent && state.scrollStatus !== 'off') {
+    return (
+      <ScrollingPage
+        song={item.song}
+        chart={chart}
+        lineIndex={position.lineIndex}
+        secondsPerScreen={state.scrollSecondsPerScreen}
+        isRunning={state.scrollStatus === 'running'}
+      />
+    );
+  }
+  return (
+    <SongPage song={item.song} layout={layout} pageIndex={resolvePageIndex(pages, position)} />
+  );
+}

@@ -1,0 +1,139 @@
+import {
+  findAdjacentPosition,
+  type PageRange,
+  type PlayPosition,
+  type SongReference,
+  type TurnDirection,
+} from '@standlight/core';
+import { create } from 'zustand';
+
+/** What is needed to reopen Play Mode. */
+export interface PlaySession {
+  setlistId: string | null;
+  position: PlayPosition;
+  /** Where the set continues after a song from outside it. */
+  returnPosition: PlayPosition | null;
+}
+
+/** The set and its pages, as the mounted player lays them out. */
+export interface PageSource {
+  entries: readonly SongReference[];
+  getPages: (song: SongReference) => readonly PageRange[];
+}
+
+/** Except for `off`, the song is shown as one continuous page. */
+export type ScrollStatus = 'off' | 'running' | 'stopped';
+
+interface PlayState extends Omit<PlaySession, 'position'> {
+  /** `null` while Play Mode is closed. */
+  position: PlayPosition | null;
+  /** Forward turns less backward turns. It selects the carousel slot of the current page. */
+  turnCount: number;
+  scrollStatus: ScrollStatus;
+  isMetronomeOn: boolean;
+  areControlsVisible: boolean;
+  openSheet: 'set' | 'request' | 'viewOptions' | null;
+  pageSource: PageSource | null;
+  /** Set by the continuous page. Returns false if it is already at that end. */
+  scrollByTurn: ((direction: TurnDirection) => boolean) | null;
+}
+
+const CLOSED_STATE: PlayState = {
+  setlistId: null,
+  position: null,
+  returnPosition: null,
+  turnCount: 0,
+  scrollStatus: 'off',
+  isMetronomeOn: false,
+  areControlsVisible: false,
+  openSheet: null,
+  pageSource: null,
+  scrollByTurn: null,
+};
+
+export const usePlayStore = create<PlayState>(() => CLOSED_STATE);
+const { getState, setState } = usePlayStore;
+
+export function openSession(session: PlaySession): void {
+  setState(session);
+}
+
+export function closeSession(): void {
+  setState(CLOSED_STATE);
+}
+
+/** Shows the page that has `position.lineIndex`. Without an `entryId`, the song is a request. */
+export function goToPosition(position: PlayPosition): void {
+  setState((state) => getPositionChange(state, position));
+}
+
+export function returnToSet(): void {
+  const { returnPosition } = getState();
+  if (returnPosition) goToPosition(returnPosition);
+}
+
+/** Handles a pedal press or a tap: scrolls a continuous page, or else shows the adjacent page. */
+export function turnPage(direction: TurnDirection): void {
+  hideControls();
+  const { scrollStatus, scrollByTurn } = getState();
+  if (scrollStatus !== 'off' && scrollByTurn?.(direction)) return;
+  goToAdjacentPage(direction);
+}
+
+/** Returns false at either end of the set. */
+export function goToAdjacentPage(direction: TurnDirection): boolean {
+  const state = getState();
+  const position = state.pageSource && findAdjacentPage(state, state.pageSource, direction);
+  if (!position) return false;
+  setState({ ...getPositionChange(state, position), turnCount: state.turnCount + direction });
+  return true;
+}
+
+/** The pages adjacent to a continuous page are those of the adjacent songs. */
+export function findAdjacentPage(
+  state: Pick<PlayState, 'position' | 'returnPosition' | 'scrollStatus'>,
+  { entries, getPages }: PageSource,
+  direction: TurnDirection,
+): PlayPosition | null {
+  const { position, returnPosition, scrollStatus } = state;
+  if (!position) return null;
+  const songEnd = { ...position, pageIndex: 0, lineIndex: direction === 1 ? Infinity : 0 };
+  const origin = scrollStatus === 'off' ? position : songEnd;
+  return findAdjacentPosition({ entries, returnPosition }, origin, direction, getPages);
+}
+
+export function setScrollStatus(scrollStatus: ScrollStatus): void {
+  setState({ scrollStatus });
+}
+
+// The UI thread calls the next two, and its calls can arrive after the song has changed.
+
+export function stopScrolling(): void {
+  if (getState().scrollStatus === 'running') setScrollStatus('stopped');
+}
+
+export function setScrolledLine(lineIndex: number): void {
+  const { position, scrollStatus } = getState();
+  if (position && scrollStatus !== 'off') setState({ position: { ...position, lineIndex } });
+}
+
+export function toggleMetronome(): void {
+  setState(({ isMetronomeOn }) => ({ isMetronomeOn: !isMetronomeOn }));
+}
+
+export function toggleControls(): void {
+  setState(({ areControlsVisible }) => ({ areControlsVisible: !areControlsVisible }));
+}
+
+export function hideControls(): void {
+  setState({ areControlsVisible: false, openSheet: null });
+}
+
+export function setOpenSheet(openSheet: PlayState['openSheet']): void {
+  setState({ openSheet });
+}
+
+function getPositionChange(state: PlayState, position: PlayPosition): Partial<PlayState> {
+  const positionInSet = state.position?.entryId ? state.position : state.returnPosition;
+  return { position, returnPosition: position.entryId ? null : positionInSet, scrollStatus: 'off' };
+}

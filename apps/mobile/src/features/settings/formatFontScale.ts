@@ -1,0 +1,3 @@
+export function formatFontScale(fontScale: number): string {
+  return `${Math.round(fontScale * 100)}%`;
+}
