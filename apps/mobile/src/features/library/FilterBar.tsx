@@ -6,6 +6,7 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { useDialogs } from '@/components/sheets/DialogProvider';
+import { hideToast } from '@/components/toast/toastStore';
 import { spacing } from '@/theme';
 
 import { FoldersSheet } from './FoldersSheet';
@@ -40,6 +41,7 @@ export const FilterBar = memo(function FilterBar({ filter, songCount }: FilterBa
 
   function openFolderSheet(): void {
     Keyboard.dismiss();
+    hideToast();
     setIsFolderSheetOpen(true);
   }
 

@@ -30,12 +30,12 @@ export function LibraryPane({
   onOpenSong,
 }: LibraryPaneProps): ReactNode {
   const { isComplete, matches, listKey, filter, query, setQuery } = library;
-  const { selectedIds, selectSongs, toggleSong, endSelection } = useSongSelection();
-  const selectedSongs = selectedIds && songs.filter(({ id }) => selectedIds.has(id));
+  const { selectedIds, selectedSongs, selectSongs, toggleSong, endSelection } =
+    useSongSelection(songs);
 
   return (
     <>
-      {selectedSongs ? (
+      {selectedIds ? (
         <SelectionHeader
           selectedSongs={selectedSongs}
           listedSongs={matches.map(({ song }) => song)}
@@ -53,7 +53,7 @@ export function LibraryPane({
             onChangeText={setQuery}
           />
         </View>
-        {!selectedSongs && (
+        {!selectedIds && (
           <IconButton
             icon={ListChecks}
             label="Select songs"
@@ -78,7 +78,7 @@ export function LibraryPane({
           />
         )}
       </View>
-      {selectedSongs && <SelectionBar songs={selectedSongs} onApplied={endSelection} />}
+      {selectedIds && <SelectionBar songs={selectedSongs} onApplied={endSelection} />}
     </>
   );
 }

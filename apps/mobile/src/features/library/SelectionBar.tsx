@@ -3,12 +3,13 @@ import FolderInput from 'lucide-react-native/icons/folder-input';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Pressable } from 'react-native';
 
 import { BottomBar } from '@/components/BottomBar';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { hideToast } from '@/components/toast/toastStore';
 import type { SongSummary } from '@/db/repositories/songSummaries';
 import { useAddToSetlist } from '@/features/setlists/useAddToSetlist';
 import { type ColorName, createStyles, DISABLED_OPACITY, radius, size, spacing } from '@/theme';
@@ -37,6 +38,9 @@ export function SelectionBar({ songs, onApplied }: SelectionBarProps): ReactNode
   const deleteSongs = useDeleteSongs();
   const [isBusy, setIsBusy] = useState(false);
   const isDisabled = isBusy || songs.length === 0;
+
+  // The toast of the previous action would cover this bar.
+  useEffect(hideToast, []);
 
   const actions: SelectionAction[] = [
     { label: 'Tag', icon: Tag, applyAction: () => tagSongs(songs) },

@@ -1,4 +1,4 @@
-import { router, useIsFocused, usePathname } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { SectionLabel } from '@/components/SectionLabel';
+import type { TabItem } from '@/features/navigation/tabItems';
 import { spacing } from '@/theme';
 
 import { setFolderFilter, useFolderFilterStore } from './folderFilterStore';
@@ -14,17 +15,15 @@ import { FolderTree } from './FolderTree';
 import { useFolderActions } from './useFolderActions';
 import { useSongCatalog } from './useSongCatalog';
 
-export function SidebarFolders(): ReactNode {
+export function SidebarFolders({ libraryTab }: { libraryTab: TabItem }): ReactNode {
   const songs = useSongCatalog(useIsFocused()).data;
-  const pathname = usePathname();
   const filterFolderId = useFolderFilterStore((state) => state.folderId);
-  const selectedFolderId = pathname === '/' ? filterFolderId : null;
+  const selectedFolderId = libraryTab.isSelected ? filterFolderId : null;
   const { promptNewFolder } = useFolderActions();
 
   function toggleFolder(folderId: string): void {
     setFolderFilter(folderId === selectedFolderId ? null : folderId);
-    if (pathname === '/trash') router.dismissTo('/');
-    else router.navigate('/');
+    if (!libraryTab.isSelected) libraryTab.onPress();
   }
 
   return (
@@ -34,12 +33,7 @@ export function SidebarFolders(): ReactNode {
         <IconButton icon={Plus} label="New folder" color="textTertiary" onPress={promptNewFolder} />
       </View>
       <FolderTree songs={songs} selectedFolderId={selectedFolderId} onSelect={toggleFolder} />
-      <FolderRow
-        name="Trash"
-        icon={Trash}
-        isSelected={pathname === '/trash'}
-        onPress={() => router.navigate('/trash', { withAnchor: true })}
-      />
+      <FolderRow name="Trash" icon={Trash} onPress={() => router.navigate('/trash')} />
     </View>
   );
 }

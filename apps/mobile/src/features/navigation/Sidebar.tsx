@@ -13,6 +13,7 @@ import type { TabItem } from './tabItems';
 export function Sidebar({ items }: { items: TabItem[] }): ReactNode {
   const styles = useStyles();
   const { top, left, bottom } = useSafeAreaInsets();
+  const libraryTab = items.find(({ label }) => label === 'Library');
   const frame = {
     width: size.sidebarWidth + left,
     paddingTop: top,
@@ -51,7 +52,7 @@ export function Sidebar({ items }: { items: TabItem[] }): ReactNode {
             );
           })}
         </View>
-        <SidebarFolders />
+        {libraryTab && <SidebarFolders libraryTab={libraryTab} />}
       </ScrollView>
     </View>
   );
