@@ -47,15 +47,15 @@ export function SheetFrame({
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >
-      <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
-        <Pressable
-          role="button"
-          aria-label="Close"
-          onPress={() => onClose()}
-          style={styles.scrim}
-        />
-      </Animated.View>
       <KeyboardAvoidingView behavior="padding" style={styles.panelArea}>
+        <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
+          <Pressable
+            role="button"
+            aria-label="Close"
+            onPress={() => onClose()}
+            style={styles.scrim}
+          />
+        </Animated.View>
         <Animated.View
           style={[styles.panel, layout === 'fill' && styles.fill, panelInsets, panelStyle]}
         >
@@ -95,7 +95,7 @@ export function SheetFrame({
 const useStyles = createStyles((colors) => ({
   closing: { pointerEvents: 'none' },
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  panelArea: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  panelArea: { flex: 1, justifyContent: 'flex-end' },
   panel: {
     flexShrink: 1,
     width: '100%',
