@@ -12,6 +12,10 @@ const ESM_PACKAGE_PREFIXES = [
 
 function createProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [babelJest, babelOptions] = preset.transform['\\.[jt]sx?$'];
+  // Metro resolves import() itself, and Jest needs it compiled to require().
+  const plugins = ['@babel/plugin-transform-dynamic-import'];
+  const transformer = [babelJest, { ...babelOptions, plugins }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -20,7 +24,7 @@ function createProject(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [
       `/node_modules/(?!(${ESM_PACKAGE_PREFIXES.join('|')}))`,
       '/node_modules/react-native-reanimated/plugin/',
