@@ -7,6 +7,8 @@ import { ChartPage } from '@/components/chart/ChartPage';
 import { useContinuousLayout } from '@/components/chart/useContinuousLayout';
 import { useMeasuredSize } from '@/components/chart/useMeasuredSize';
 import { useRenderRange } from '@/components/chart/useRenderRange';
+import { AnnotationOverlay } from '@/features/annotations/AnnotationOverlay';
+import { useMatchedAnnotations } from '@/features/annotations/useMatchedAnnotations';
 import { useSettings } from '@/features/settings/SettingsProvider';
 import { spacing } from '@/theme';
 
@@ -21,7 +23,8 @@ interface SongChartProps {
 }
 
 export function SongChart({ reader, reservedWidth }: SongChartProps): ReactNode {
-  const { display, preference } = reader;
+  const { song, display, preference } = reader;
+  const { matched, orphaned } = useMatchedAnnotations(song);
   const { fontScale } = useSettings();
   const { width, height, onLayout } = useMeasuredSize({ width: reservedWidth });
   const { range, setScrollY } = useRenderRange(height);
@@ -45,9 +48,10 @@ export function SongChart({ reader, reservedWidth }: SongChartProps): ReactNode 
       onLayout={onLayout}
       contentContainerStyle={styles.content}
     >
-      <SongHeading reading={reader} margin={margin} />
+      <SongHeading reading={reader} margin={margin} orphanCount={orphaned.length} />
       <View>
         <ChartPage layout={layout} range={range} onPressChord={handlePressChord} />
+        <AnnotationOverlay annotations={matched} layout={layout} range={range} />
       </View>
       <ChartCredits chart={display.chart} margin={margin} />
       {pressedChord && (

@@ -1,10 +1,12 @@
 import { formatKey } from '@standlight/core';
+import Inbox from 'lucide-react-native/icons/inbox';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { Text } from '@/components/Text';
+import { openAnnotateScreen } from '@/features/annotations/openAnnotateScreen';
 import { spacing } from '@/theme';
 
 import type { SongReading } from './songReading';
@@ -12,9 +14,10 @@ import type { SongReading } from './songReading';
 interface SongHeadingProps {
   reading: SongReading;
   margin: number;
+  orphanCount: number;
 }
 
-export function SongHeading({ reading, margin }: SongHeadingProps): ReactNode {
+export function SongHeading({ reading, margin, orphanCount }: SongHeadingProps): ReactNode {
   const { song, entry, display, preference } = reading;
   const setlistKey = entry?.keyOverride ? display.soundingKey : null;
   return (
@@ -37,6 +40,13 @@ export function SongHeading({ reading, margin }: SongHeadingProps): ReactNode {
         {song.tempo !== null && <Chip label={`${song.tempo} bpm`} />}
         <Chip label={song.timeSig} />
         {preference.lyricsOnly && <Chip label="Lyrics only" />}
+        {orphanCount > 0 && (
+          <Chip
+            icon={Inbox}
+            label={`${orphanCount} orphaned ${orphanCount === 1 ? 'mark' : 'marks'}`}
+            onPress={() => openAnnotateScreen(song.id, entry?.id)}
+          />
+        )}
       </View>
       {entry?.note ? (
         <Text color="textSecondary" style={styles.note}>
@@ -49,6 +59,12 @@ export function SongHeading({ reading, margin }: SongHeadingProps): ReactNode {
 
 const styles = StyleSheet.create({
   heading: { gap: 2, paddingBottom: spacing.md },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingTop: spacing.xs },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingTop: spacing.xs,
+  },
   note: { paddingTop: spacing.xs },
 });

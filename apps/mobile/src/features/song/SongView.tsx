@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackHeader } from '@/components/BackHeader';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { navigateBack } from '@/components/navigateBack';
 import { size, spacing } from '@/theme';
 
 import { SongBoundary } from './SongBoundary';
@@ -46,7 +47,15 @@ function SongContent({
 }): ReactNode {
   const { left, right } = useSafeAreaInsets();
   const { song, entry, display } = reader;
-  const actions = <SongHeaderActions song={song} entryId={entry?.id} />;
+  const hasChart = display.lines.length > 0;
+  const actions = (
+    <SongHeaderActions
+      song={song}
+      entryId={entry?.id}
+      hasChart={hasChart}
+      onDeleted={isEmbedded ? undefined : navigateBack}
+    />
+  );
   const reservedWidth = left + right + (isEmbedded ? size.sidebarWidth + size.listPaneWidth : 0);
   return (
     <>
@@ -55,7 +64,7 @@ function SongContent({
       ) : (
         <BackHeader>{actions}</BackHeader>
       )}
-      {display.lines.length === 0 ? (
+      {!hasChart ? (
         <EmptyState
           icon={FileMusic}
           title={song.title}
