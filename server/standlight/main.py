@@ -17,6 +17,7 @@ from standlight.errors import (
     add_error_handlers,
     declare_errors,
 )
+from standlight.ocr.router import router as ocr_router
 from standlight.rate_limit import create_rate_limit_strategy
 from standlight.realtime.hub import open_connection_hub
 from standlight.realtime.router import router as realtime_router
@@ -30,6 +31,7 @@ ROUTERS: list[APIRouter] = [
     auth_router,
     sync_router,
     realtime_router,
+    ocr_router,
 ]
 
 

@@ -12,6 +12,7 @@ from standlight.config import Settings, SmtpSettings, load_settings
 from standlight.database import create_database_engine, create_session_factory
 from standlight.job_context import JobResources
 from standlight.mail.mailer import Mailer, SmtpMailer
+from standlight.ocr.jobs import open_ocr_worker
 from standlight.redis import create_redis
 from standlight.sync.jobs import purge_trash
 
@@ -47,10 +48,10 @@ async def open_worker(
 
 
 async def run_worker(settings: Settings, mailer: Mailer) -> None:
-    async with open_worker(settings, mailer) as worker:
+    async with open_worker(settings, mailer) as worker, open_ocr_worker(settings) as ocr_worker:
         # arq stops on SIGINT and SIGTERM by cancelling its main task.
         with suppress(asyncio.CancelledError):
-            await worker.async_run()
+            await asyncio.gather(worker.async_run(), ocr_worker.async_run())
 
 
 if __name__ == "__main__":
