@@ -23,7 +23,12 @@ function createProject(platform) {
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+    moduleNameMapper: {
+      // Metro bundles this package's source for phones; Jest alone would load its CommonJS build.
+      '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^@test/(.*)$': '<rootDir>/test/$1',
+    },
     transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [
       `/node_modules/(?!(${ESM_PACKAGE_PREFIXES.join('|')}))`,

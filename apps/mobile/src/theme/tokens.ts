@@ -18,6 +18,7 @@ export const size = {
 export const ANIMATION_DURATION_MS = 180;
 export const DISABLED_OPACITY = 0.4;
 export const PRESSED_OPACITY = 0.7;
+export const DRAG_SHADOW = '0 6px 20px #0d0b0840';
 
 /** One family per weight: Android cannot select the weight of a font that is loaded at run time. */
 export const fontFamily = {

@@ -49,7 +49,7 @@ function compareArtists(
   return compareStrings(left, right);
 }
 
-function compareStrings(left: string, right: string): number {
+export function compareStrings(left: string, right: string): number {
   if (left === right) return 0;
   return left < right ? -1 : 1;
 }

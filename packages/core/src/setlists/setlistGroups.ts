@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../library';
+import { compareStrings, createSortKey, normalizeSearchText } from '../library';
 
 interface DatedSetlist {
   name: string;
@@ -37,28 +37,19 @@ export function groupSetlists<Setlist extends DatedSetlist>(
     .map((setlist) => ({
       setlist,
       date: setlist.date ?? '',
-      sortName: buildSortName(setlist.name),
+      sortName: createSortKey(setlist.name),
     }))
-    .sort((left, right) => compareText(left.sortName, right.sortName));
+    .sort((left, right) => compareStrings(left.sortName, right.sortName));
   const itemsByKind: Record<SetlistGroupKind, typeof items> = {
     upcoming: items
       .filter(({ date }) => date >= today)
-      .sort((left, right) => compareText(left.date, right.date)),
+      .sort((left, right) => compareStrings(left.date, right.date)),
     undated: items.filter(({ date }) => date === ''),
     past: items
       .filter(({ date }) => date !== '' && date < today)
-      .sort((left, right) => compareText(right.date, left.date)),
+      .sort((left, right) => compareStrings(right.date, left.date)),
   };
   return (['upcoming', 'undated', 'past'] as const)
     .map((kind) => ({ kind, setlists: itemsByKind[kind].map((item) => item.setlist) }))
     .filter((group) => group.setlists.length > 0);
-}
-
-/** Pads numbers, so that "Set 2" sorts before "Set 10". */
-function buildSortName(name: string): string {
-  return normalizeSearchText(name).replace(/\d+/g, (digits) => digits.padStart(8, '0'));
-}
-
-function compareText(left: string, right: string): number {
-  return Number(left > right) - Number(left < right);
 }

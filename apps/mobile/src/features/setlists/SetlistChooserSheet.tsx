@@ -4,18 +4,15 @@ import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/Button';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Sheet } from '@/components/sheets/Sheet';
-import type { SetlistFields } from '@/db/repositories/setlists';
 
 import { SetlistFormSheet } from './SetlistFormSheet';
 import { SetlistList } from './SetlistList';
 import { useSetlists } from './setlistQueries';
-
-/** A choice without an `id` describes a setlist to create. */
-export type SetlistChoice = SetlistFields & { id?: string };
+import type { SetlistTarget } from './useAppendSongs';
 
 interface SetlistChooserSheetProps {
   caption: string;
-  onResult: (choice: SetlistChoice | null) => void;
+  onResult: (target: SetlistTarget | null) => void;
 }
 
 export function SetlistChooserSheet({ caption, onResult }: SetlistChooserSheetProps): ReactNode {

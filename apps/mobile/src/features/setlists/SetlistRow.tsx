@@ -78,5 +78,5 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: spacing.xs,
   },
   pressed: { opacity: PRESSED_OPACITY },
-  texts: { flex: 1 },
+  texts: { flex: 1, gap: 2 },
 }));

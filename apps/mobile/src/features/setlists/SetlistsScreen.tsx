@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 
 import { Screen } from '@/components/Screen';
-import { TitleHeader } from '@/components/TitleHeader';
+import { useWidthClass } from '@/theme';
+
+import { openSetlist } from './setlistRoutes';
+import { SetlistsPane } from './SetlistsPane';
+import { SetlistSplitView } from './SetlistSplitView';
 
 export function SetlistsScreen(): ReactNode {
+  const isExpanded = useWidthClass() === 'expanded';
   return (
-    <Screen>
-      <TitleHeader title="Setlists" />
-    </Screen>
+    <Screen>{isExpanded ? <SetlistSplitView /> : <SetlistsPane onOpen={openSetlist} />}</Screen>
   );
 }

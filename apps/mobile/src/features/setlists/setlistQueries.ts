@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
 
 import {
   findSetlistWithEntries,
@@ -18,9 +18,13 @@ export function useSetlists(): UseQueryResult<SetlistSummary[]> {
   });
 }
 
+export function getSetlistQueryKey(id: string): QueryKey {
+  return ['setlist', id];
+}
+
 export function useSetlist(id: string): UseQueryResult<SetlistWithEntries | null> {
   return useLiveQuery({
-    queryKey: ['setlist', id],
+    queryKey: getSetlistQueryKey(id),
     tables: SETLIST_DETAIL_TABLES,
     readData: (reader) => findSetlistWithEntries(reader, id),
   });
