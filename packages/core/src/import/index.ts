@@ -1,3 +1,4 @@
 export * from './decodeText';
+export * from './documents';
 export * from './importResult';
 export * from './textFile';

@@ -1,0 +1,71 @@
+import { range, sum } from 'es-toolkit';
+
+import { type FlowLine, getRightEdge, layOutParagraph, shiftLine } from './paragraphs';
+import type { StyleSheet } from './styles';
+import { findChild, findDescendants, getValue, parseTwips, type XmlElement } from './xml';
+
+/** A taller cell holds a section or a column of the song, not a chord and its syllable. */
+const MAX_INLINE_CELL_LINE_COUNT = 2;
+const CELL_PADDING = 10.8;
+
+/** Returns the lines of a document body, a table cell or a text box, in reading order. */
+export function layOutBlocks(
+  container: XmlElement,
+  styleSheet: StyleSheet,
+  width: number,
+): FlowLine[] {
+  // A text box is held back until the next blank line, so that it parts no chord from its lyric.
+  const textBoxes: XmlElement[] = [];
+  const flushTextBoxes = (): FlowLine[] =>
+    textBoxes.splice(0).flatMap((box) => separateLines(layOutBlocks(box, styleSheet, width)));
+
+  const lines = findDescendants(container, 'p', 'tbl').flatMap((block) => {
+    if (block.name === 'tbl') return layOutTable(block, styleSheet);
+    const format = styleSheet.getParagraphFormat(block);
+    const paragraphLines = format.isContentsEntry ? [] : layOutParagraph(block, format, width);
+    textBoxes.push(...findDescendants(block, 'txbxContent'));
+    const isBlank = paragraphLines.every(({ words }) => words.length === 0);
+    return isBlank ? [...flushTextBoxes(), ...paragraphLines] : paragraphLines;
+  });
+  return [...lines, ...flushTextBoxes()];
+}
+
+function layOutTable(table: XmlElement, styleSheet: StyleSheet): FlowLine[] {
+  const columnWidths = findDescendants(findChild(table, 'tblGrid'), 'gridCol').map((column) =>
+    parseTwips(column.attributes.w),
+  );
+  return findDescendants(table, 'tr').flatMap((row) => {
+    let columnIndex = 0;
+    const cells = findDescendants(row, 'tc').map((cell) => {
+      const left = sum(columnWidths.slice(0, columnIndex));
+      columnIndex += Number(getValue(cell, 'tcPr', 'gridSpan')) || 1;
+      const width = sum(columnWidths.slice(0, columnIndex)) - left;
+      return { left, lines: layOutBlocks(cell, styleSheet, width) };
+    });
+    return cells.some(({ lines }) => lines.length > MAX_INLINE_CELL_LINE_COUNT)
+      ? cells.flatMap(({ lines }) => separateLines(lines))
+      : joinCells(cells);
+  });
+}
+
+/** Sets cells side by side. One that is wider than its column displaces the next. */
+function joinCells(cells: { left: number; lines: FlowLine[] }[]): FlowLine[] {
+  let minLeft = 0;
+  const shiftedCells = cells.map(({ left, lines }) => {
+    const shiftedLines = lines.map((line) => shiftLine(line, Math.max(left, minLeft)));
+    minLeft = Math.max(minLeft, ...shiftedLines.map(getRightEdge)) + CELL_PADDING;
+    return shiftedLines;
+  });
+  return range(Math.max(0, ...cells.map(({ lines }) => lines.length))).map((index) => ({
+    ...createBlankLine(),
+    words: shiftedCells.flatMap((lines) => lines[index]?.words ?? []),
+  }));
+}
+
+function separateLines(lines: FlowLine[]): FlowLine[] {
+  return [createBlankLine(), ...lines, createBlankLine()];
+}
+
+function createBlankLine(): FlowLine {
+  return { words: [], x: 0, startsPage: false, spaceBefore: 0 };
+}
