@@ -69,7 +69,7 @@ function TrashedSong({ song }: { song: Song }): ReactNode {
     <EmptyState
       icon={Trash}
       title="This song is in Trash"
-      message={`Restore ${song.title} to read it and put it back in its setlists.`}
+      message={`Restore “${song.title}” to read it and put it back in its setlists.`}
     >
       <Button
         label="Restore"

@@ -17,12 +17,15 @@ interface SongHeadingProps {
   orphanCount: number;
 }
 
+/** A longer title is set smaller, so that the chart still starts on the first screen. */
+const LONG_TITLE_LENGTH = 60;
+
 export function SongHeading({ reading, margin, orphanCount }: SongHeadingProps): ReactNode {
   const { song, entry, display, preference } = reading;
   const setlistKey = entry?.keyOverride ? display.soundingKey : null;
   return (
     <View style={[styles.heading, { paddingHorizontal: margin }]}>
-      <Text role="heading" variant="subtitle">
+      <Text role="heading" variant={song.title.length > LONG_TITLE_LENGTH ? 'heading' : 'subtitle'}>
         {song.title}
       </Text>
       {song.artist ? <Text color="textSecondary">{song.artist}</Text> : null}
