@@ -1,14 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import axios from 'axios';
-
+import { createApiClient } from '@/api/client';
 import { openDatabase } from '@/db/database';
 import { SESSION_STORAGE_KEY } from '@/features/auth/sessionStore';
 import type { SecureStorage, Services } from '@/services/types';
+import { pullChanges } from '@/sync/pull';
+import { pushChanges } from '@/sync/push';
 
-import { createFakeAuth, createFakeSession, FAKE_ACCOUNTS } from '../dev/fakeAuth';
+import { createFakeAuth, createFakeSession, FAKE_ACCOUNTS, getFakeToken } from '../dev/fakeAuth';
 import { createMemoryDatabaseFiles } from './memoryDatabaseFiles';
 import { createMemoryFileStorage } from './memoryFiles';
+import { createMemoryNetwork } from './memoryServer/memoryNetwork';
+import { MemoryServer } from './memoryServer/memoryServer';
 import { createNoOpReporting } from './noOpReporting';
 import { createSilentLoopPlayer } from './silentLoopPlayer';
 
@@ -24,13 +27,21 @@ function createMemoryStorage(): SecureStorage {
 }
 
 /**
- * Creates what outlives a run of the app: a device's storage and services. The device is offline.
+ * Creates what outlives a run of the app: a device's storage and services. It is offline unless
+ * `isOnline` or `setOnline` says otherwise; devices that share a `server` sync with each other.
  * `database` is a second connection, for arranging data before `renderApp` and checking it after.
  */
-export async function createTestDevice({ account = FAKE_ACCOUNTS.leader, isSignedIn = true } = {}) {
+export async function createTestDevice({
+  account = FAKE_ACCOUNTS.leader,
+  isSignedIn = true,
+  server = new MemoryServer(),
+  isOnline = false,
+} = {}) {
+  const { http, network, setOnline } = createMemoryNetwork(server, isOnline);
   const services = {
     apiUrl: 'https://standlight.test',
-    http: axios.create({ adapter: () => Promise.reject(new Error('Network Error')) }),
+    http,
+    network,
     auth: createFakeAuth(),
     secureStorage: createMemoryStorage(),
     databaseFiles: createMemoryDatabaseFiles(),
@@ -47,5 +58,17 @@ export async function createTestDevice({ account = FAKE_ACCOUNTS.leader, isSigne
       JSON.stringify(createFakeSession(account)),
     );
   }
-  return { account, services, database: await openDatabase({ ...services, account }) };
+  const database = await openDatabase({ ...services, account });
+  return { account, services, database, server, setOnline };
+}
+
+/** Pushes and pulls once for a device whose app is not running, also if it is offline. */
+export async function syncDevice({ account, database, server }: TestDevice) {
+  const accessToken = getFakeToken(account);
+  const api = createApiClient(createMemoryNetwork(server, true).http, {
+    getAccessToken: () => accessToken,
+    refreshAccessToken: async () => accessToken,
+  });
+  await pushChanges({ database, api });
+  await pullChanges({ database, api });
 }

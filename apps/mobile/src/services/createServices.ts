@@ -8,6 +8,7 @@ import { databaseFiles } from './databaseFiles';
 import { filePicker } from './filePicker';
 import { fileStorage } from './fileStorage';
 import { loopPlayer } from './loopPlayer';
+import { network } from './network';
 import { secureStorage } from './secureStorage';
 import type { Services } from './types';
 
@@ -19,6 +20,7 @@ export function createServices(options: Pick<Services, 'apiUrl' | 'reporting'>):
   return {
     apiUrl,
     http,
+    network,
     auth: createAuthService(createApiClient(http)),
     secureStorage,
     databaseFiles,

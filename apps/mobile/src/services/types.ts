@@ -5,6 +5,7 @@ import type { DatabaseFiles } from '@/db/connection';
 import type { LoopPlayer } from './audioTypes';
 import type { AuthService } from './auth';
 import type { FilePicker, FileStorage } from './fileTypes';
+import type { Network } from './networkTypes';
 import type { Reporting } from './reporting';
 
 export interface SecureStorage {
@@ -18,6 +19,7 @@ export interface Services {
   /** The server's origin, without a trailing slash. */
   apiUrl: string;
   http: AxiosInstance;
+  network: Network;
   auth: AuthService;
   secureStorage: SecureStorage;
   databaseFiles: DatabaseFiles;

@@ -6,6 +6,7 @@ import { ApiProvider } from '@/features/auth/ApiProvider';
 import { useSession } from '@/features/auth/SessionProvider';
 import { PlayRecovery } from '@/features/play/PlayRecovery';
 import { SettingsProvider } from '@/features/settings/SettingsProvider';
+import { SyncProvider } from '@/features/sync/SyncProvider';
 
 import { AccountNavigator } from './AccountNavigator';
 import { DatabaseProvider } from './DatabaseProvider';
@@ -21,10 +22,12 @@ export function AccountLayout(): ReactNode {
         <QueryProvider>
           <DatabaseProvider>
             <SettingsProvider>
-              <SheetHost>
-                <AccountNavigator />
-                <PlayRecovery />
-              </SheetHost>
+              <SyncProvider>
+                <SheetHost>
+                  <AccountNavigator />
+                  <PlayRecovery />
+                </SheetHost>
+              </SyncProvider>
             </SettingsProvider>
           </DatabaseProvider>
         </QueryProvider>

@@ -1,0 +1,95 @@
+/** Sync's access to the entity tables. Its writes mirror the server, so they bypass the outbox. */
+import { and, eq, getTableColumns, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import { chunk } from 'es-toolkit';
+
+import type { Reader, Transaction } from '../database';
+import { getTable, MAX_ROWS_PER_STATEMENT } from '../entityWrites';
+import { annotations, type Attachment, attachments, type Entity, type EntityType } from '../schema';
+
+export interface SyncedRow extends Record<string, unknown> {
+  id: string;
+  libraryId: string;
+  updatedAt: number;
+}
+
+export async function findEntity(
+  { orm }: Reader,
+  entityType: EntityType,
+  id: string,
+): Promise<Entity<EntityType> | null> {
+  const table = getTable(entityType);
+  return (await orm.select().from(table).where(eq(table.id, id)).get()) ?? null;
+}
+
+/** All `rows` have the same columns. Other columns of a stored row keep their values. */
+export async function upsertSyncedRows(
+  { orm }: Transaction,
+  entityType: EntityType,
+  rows: SyncedRow[],
+): Promise<void> {
+  const table = getTable(entityType);
+  const assignments = Object.keys(rows[0] ?? {})
+    .filter((name) => name !== 'id' && name in getTableColumns(table))
+    .map((name) => [name, sql`excluded.${sql.identifier(toSnakeCase(name))}`]);
+  for (const batch of chunk(rows, MAX_ROWS_PER_STATEMENT)) {
+    await orm
+      .insert(table)
+      .values(batch)
+      .onConflictDoUpdate({ target: table.id, set: Object.fromEntries(assignments) });
+  }
+}
+
+/** Returns the ids in the library; with `candidateIds`, only those among them. */
+export async function listIdsInLibrary(
+  { orm }: Reader,
+  entityType: EntityType,
+  libraryId: string,
+  candidateIds?: string[],
+): Promise<string[]> {
+  const table = getTable(entityType);
+  const rows = await orm
+    .select({ id: table.id })
+    .from(table)
+    .where(and(eq(table.libraryId, libraryId), candidateIds && inArray(table.id, candidateIds)));
+  return rows.map((row) => row.id);
+}
+
+export async function moveSyncedRows(
+  { orm }: Transaction,
+  entityType: EntityType,
+  ids: string[],
+  libraryId: string,
+): Promise<void> {
+  const table = getTable(entityType);
+  await orm.update(table).set({ libraryId }).where(inArray(table.id, ids));
+}
+
+export async function deleteSyncedRows(
+  { orm }: Transaction,
+  entityType: EntityType,
+  ids: string[],
+): Promise<void> {
+  const table = getTable(entityType);
+  await orm.delete(table).where(inArray(table.id, ids));
+}
+
+/** Returns the attachments of `songIds` whose files are on this device. */
+export function listLocalAttachments({ orm }: Reader, songIds: string[]): Promise<Attachment[]> {
+  const { songId, localPath, deletedAt } = attachments;
+  return orm
+    .select()
+    .from(attachments)
+    .where(and(inArray(songId, songIds), isNotNull(localPath), isNull(deletedAt)));
+}
+
+export async function moveAnnotations(
+  { orm }: Transaction,
+  sourceSongId: string,
+  targetSongId: string,
+): Promise<void> {
+  await orm
+    .update(annotations)
+    .set({ songId: targetSongId })
+    .where(eq(annotations.songId, sourceSongId));
+}

@@ -1,0 +1,61 @@
+import { type PropsWithChildren, type ReactNode, useEffect, useMemo } from 'react';
+import { AppState } from 'react-native';
+
+import { useApi, useCredentials } from '@/api/ApiContext';
+import { useDatabase } from '@/db/DatabaseContext';
+import { useSession } from '@/features/auth/SessionProvider';
+import { useServices } from '@/services/ServicesContext';
+import { RealtimeClient } from '@/sync/realtimeClient';
+import { SyncClientsContext } from '@/sync/SyncClientsContext';
+import { SyncEngine } from '@/sync/syncEngine';
+
+import { SyncNoticeToast } from './SyncNoticeToast';
+
+/** Keeps the account in sync while its session is valid. */
+export function SyncProvider({ children }: PropsWithChildren): ReactNode {
+  const { apiUrl, network, reporting } = useServices();
+  const database = useDatabase();
+  const api = useApi();
+  const credentials = useCredentials();
+  const isExpired = useSession((state) => state.session?.isExpired ?? false);
+  const clients = useMemo(
+    () => ({
+      engine: new SyncEngine({ database, api, reporting }),
+      realtimeClient: new RealtimeClient({ apiUrl, credentials, WebSocket: network.WebSocket }),
+    }),
+    [database, api, reporting, apiUrl, credentials, network],
+  );
+
+  useEffect(() => {
+    if (isExpired) return;
+    const { engine, realtimeClient } = clients;
+    const resumeSyncing = (): void => {
+      engine.retrySync();
+      realtimeClient.reconnectIfClosed();
+    };
+
+    const unsubscribeFromMessages = realtimeClient.subscribeToMessages(({ type }) => {
+      if (type === 'ready' || type === 'library.changed') engine.requestSync();
+    });
+    const unsubscribeFromNetwork = network.subscribeToChanges(resumeSyncing);
+    const appStateSubscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') resumeSyncing();
+    });
+    engine.startSyncing();
+    realtimeClient.openSocket();
+    return () => {
+      unsubscribeFromMessages();
+      unsubscribeFromNetwork();
+      appStateSubscription.remove();
+      engine.stopSyncing();
+      realtimeClient.closeSocket();
+    };
+  }, [clients, network, isExpired]);
+
+  return (
+    <SyncClientsContext value={clients}>
+      {children}
+      <SyncNoticeToast />
+    </SyncClientsContext>
+  );
+}

@@ -1,0 +1,134 @@
+import { DrizzleQueryError, getTableName } from 'drizzle-orm';
+import { random } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { ApiClient } from '@/api/client';
+import { isUnauthorizedError, OfflineError } from '@/api/errors';
+import type { Database } from '@/db/database';
+import { countPendingChanges } from '@/db/repositories/outbox';
+import { outbox } from '@/db/schema';
+import type { Reporting } from '@/services/reporting';
+
+import { pullChanges, type PullProgress } from './pull';
+import { pushChanges } from './push';
+
+/** Routine cycles stay `online`. `syncing` is a start, a retry or a pull of several pages. */
+export type SyncPhase = 'online' | 'syncing' | 'offline' | 'failed';
+
+export interface SyncStatus {
+  phase: SyncPhase;
+  /** From 0 to 1 during the device's first pull. */
+  firstPullProgress: number | null;
+}
+
+interface SyncEngineOptions {
+  database: Database;
+  api: ApiClient;
+  reporting: Reporting;
+}
+
+const MIN_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 60_000;
+/** Covers networks that block the socket, and with it `library.changed`. */
+const POLL_INTERVAL_MS = 120_000;
+
+/** Decides when to sync, runs one cycle of push and pull at a time, and publishes the status. */
+export class SyncEngine {
+  readonly statusStore: StoreApi<SyncStatus> = createStore<SyncStatus>(() => ({
+    phase: 'syncing',
+    firstPullProgress: null,
+  }));
+
+  private readonly options: SyncEngineOptions;
+  private unsubscribe: (() => void) | null = null;
+  private cycleController: AbortController | null = null;
+  private isSyncRequested = false;
+  private failureCount = 0;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(options: SyncEngineOptions) {
+    this.options = options;
+  }
+
+  /** Syncs now, after each local write, and on a timer. */
+  startSyncing(): void {
+    this.unsubscribe = this.options.database.subscribeToChanges((tableNames) => {
+      // A running cycle writes the outbox too, and checks it again before it ends.
+      if (tableNames.has(getTableName(outbox)) && !this.cycleController) this.requestSync();
+    });
+    this.retrySync();
+  }
+
+  stopSyncing(): void {
+    this.unsubscribe?.();
+    this.unsubscribe = null;
+    this.cycleController?.abort();
+    clearTimeout(this.timer);
+  }
+
+  /** Starts a cycle now, or after the running one. */
+  requestSync(): void {
+    this.isSyncRequested = true;
+    if (!this.cycleController) void this.runRequestedCycles();
+  }
+
+  /** Also resets the backoff, and abandons a request that may be waiting on a dead network. */
+  retrySync(): void {
+    this.failureCount = 0;
+    this.statusStore.setState({ phase: 'syncing' });
+    this.cycleController?.abort();
+    this.requestSync();
+  }
+
+  private async runRequestedCycles(): Promise<void> {
+    clearTimeout(this.timer);
+    while (this.isSyncRequested && this.unsubscribe) {
+      this.isSyncRequested = false;
+      this.cycleController = new AbortController();
+      const { signal } = this.cycleController;
+      try {
+        await this.runCycle(signal);
+      } catch (error) {
+        if (!signal.aborted) this.handleFailure(error);
+      }
+    }
+    this.cycleController = null;
+    if (this.unsubscribe) this.timer = setTimeout(() => this.requestSync(), this.getNextDelay());
+  }
+
+  private async runCycle(signal: AbortSignal): Promise<void> {
+    const context = { ...this.options, signal };
+    await pushChanges(context);
+    await pullChanges(context, (progress) => this.handleProgress(progress));
+    this.failureCount = 0;
+    this.statusStore.setState({ phase: 'online', firstPullProgress: null });
+    if ((await countPendingChanges(context.database)) > 0) this.isSyncRequested = true;
+  }
+
+  private handleProgress({ isFirstPull, fraction }: PullProgress): void {
+    // An automatic retry shows the failure until a page arrives, so the status does not flicker.
+    if (fraction === 0 && this.failureCount > 0) return;
+    this.statusStore.setState({
+      phase: 'syncing',
+      firstPullProgress: isFirstPull ? fraction : null,
+    });
+  }
+
+  private handleFailure(error: unknown): void {
+    const phase = error instanceof OfflineError ? 'offline' : 'failed';
+    const isNewFailure = phase === 'failed' && this.statusStore.getState().phase !== 'failed';
+    if (isNewFailure && !isUnauthorizedError(error)) {
+      // Drizzle's own message lists the bound parameters.
+      const reportedError = error instanceof DrizzleQueryError ? error.cause : error;
+      this.options.reporting.reportError(reportedError, 'Sync');
+    }
+    this.failureCount += 1;
+    this.statusStore.setState({ phase, firstPullProgress: null });
+  }
+
+  private getNextDelay(): number {
+    if (this.failureCount === 0) return POLL_INTERVAL_MS;
+    const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** this.failureCount, MAX_RETRY_DELAY_MS);
+    return random(delayMs / 2, delayMs);
+  }
+}
