@@ -93,6 +93,7 @@ function printResult(
   totalCount: number,
   failures: string[],
 ): void {
+  if (totalCount === 0) return;
   console.log(
     `  ${name}: ${passCount}/${totalCount} (${((100 * passCount) / totalCount).toFixed(2)}%)`,
   );

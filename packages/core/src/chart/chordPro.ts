@@ -2,7 +2,7 @@ import type { Notation } from '../chords';
 import { parseChordRow } from './chordRow';
 import { createChart } from './chordSymbols';
 import { parseDirective } from './directives';
-import type { Chart, ChartLine } from './model';
+import type { Chart, ChartLine, Segment } from './model';
 import { parseSectionLabel } from './sectionLabel';
 import { formatSegments, parseSegments } from './segments';
 import { parseSourceLines, splitLines } from './sourceLines';

@@ -7,6 +7,7 @@ import {
   mayHaveCapitalizedChord,
   type Token,
   tokenizeChords,
+  type TokenKind,
 } from '../chords/tokens';
 import { parseLeadingKeyword, parseLeadingLabel } from './sectionLabel';
 
@@ -45,13 +46,22 @@ export function parseChordRow(text: string): ChordRow | null {
 
 /** Tells a ChordPro lyric such as `[G]La [C]la` from a chord line or grid with some brackets. */
 function hasInlineChords(text: string, tokens: Token[]): boolean {
-  const hasBars = tokens.some((token) => token.kind === 'bar');
-  return tokens.some(({ text: group, start }) => {
-    if (group[0] !== '[') return false;
-    const isChord = splitChord(group.slice(1, -1)) !== null || isNoChord(group.slice(1, -1));
-    const neighbors = text.charAt(start - 1) + text.charAt(start + group.length);
-    return group === LYRIC_ESCAPE || /\p{L}/u.test(neighbors) || (!hasBars && isChord);
-  });
+  if (text.startsWith(LYRIC_ESCAPE)) return true;
+  const hasKind = (kind: TokenKind): boolean => tokens.some((token) => token.kind === kind);
+  const hasBareChord = tokens.some((token) => token.kind === 'chord' && !mayBeWord(token.text));
+  if (hasBareChord && !hasKind('word')) return false;
+  if (/\p{L}\[|\]\p{L}/u.test(text)) return true;
+  return !hasKind('bar') && tokens.some(isBracketedChord);
+}
+
+function isBracketedChord({ text }: Token): boolean {
+  const content = text.slice(1, -1);
+  return text[0] === '[' && (splitChord(content) !== null || isNoChord(content));
+}
+
+/** Beside a word, A and E are more likely an article or a conjunction than a chord. */
+function mayBeWord(symbol: string): boolean {
+  return isWordLikeChord(symbol) || /^(?:A|E|Am|Hm)$/.test(symbol);
 }
 
 /** Rejects most lyrics without tokenizing them. */
@@ -105,10 +115,7 @@ function isAmbiguous(tokens: Token[], text: string): boolean {
   if (tokens.some(({ kind }) => kind === 'bar' || kind === 'noChord')) return false;
   const symbols = tokens.filter(({ kind }) => kind === 'chord').map((token) => token.text);
   if (/^Hm[,.!…]/.test(text)) return symbols.every((symbol) => symbol.startsWith('Hm'));
-  // Beside a word, A and E are more likely an article or a conjunction than a chord.
-  if (!symbols.every((symbol) => isWordLikeChord(symbol) || /^(?:A|E|Am)$/.test(symbol))) {
-    return false;
-  }
+  if (!symbols.every(mayBeWord)) return false;
   if (!symbols.some(isWordLikeChord)) return /^A [a-z]{3}/.test(text.trim());
   const distinctCount = new Set(symbols.map((symbol) => symbol.toLowerCase())).size;
   return distinctCount < 2 || !text.trim().includes('   ');

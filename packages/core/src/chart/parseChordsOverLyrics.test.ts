@@ -19,6 +19,7 @@ describe('parseChordsOverLyrics', () => {
     ['double-width characters', 'G   C\n划船回家', '[G]划船[C]回家'],
     ['double spacing', 'G\n\nRow on\n\nC\n\nSail on', '[G]Row on\n[C]Sail on'],
     ['a label and a repeat count', 'Intro: Em C (x2)', '{comment: Intro}\n[Em] [C] [*(x2)]'],
+    ['partly bracketed chords', '[D] Bm A G', '[D] [Bm] [A] [G]'],
     ['dashed chords', 'C-G-Am', '[C] [*-] [G] [*-] [Am]'],
     ['a remark', 'G   (let ring)\nRow on', '[G]Row [*(let ring)]on'],
     ['a spaced suffix', 'G add9  C\nRow the boat', '[G add9]Row the [C]boat'],

@@ -1,7 +1,7 @@
 const STRING_NAME = /^\s{0,40}[{(]?(?:[A-Ha-h][#b]?|[1-6])\s{0,6}[|:[>/)]{0,2}\s{0,6}[-\d]/;
 const CHORD_BETWEEN_DASHES = /[-| ][A-G][#b]?(?:m|maj|sus|add)?\d?[-| /]/g;
 const FINGERING = /(?:^|[\s:=|([-])(?:[\dxX]{6}|(?:[\dxX]\d?[ -]){5}[\dxX]\d?)(?:$|[\s|)\],])/;
-const CHORD_NAME_START = /^\W{0,40}(?:[Cc]hords?:|[A-H](?![a-z]{4})|[a-h][#\d])/;
+const CHORD_NAME_START = /^\W{0,80}(?:[Cc]hords?:|[A-H](?![a-z]{4})|[a-h][#\d])/;
 const SPARSE_STRING = /^[A-Ga-g][#b]?\| {0,40}[-\d][- \d^~/\\hpbx|]{2,}$/;
 const MIN_DASH_COUNT = 4;
 
