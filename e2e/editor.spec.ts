@@ -1,9 +1,19 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { expect, fillField, tapButton, test } from './support/fixtures';
 import { createSong } from './support/songs';
 
 const getBodyInput = (page: Page) => page.getByRole('textbox', { name: 'Chords and lyrics' });
+
+/** Returns the box of the glyphs, without the padding that enlarges a touch target. */
+function getTextBox(locator: Locator) {
+  return locator.evaluate((element) => {
+    const range = document.createRange();
+    range.selectNodeContents(element);
+    const { x, y } = range.getBoundingClientRect();
+    return { x, y };
+  });
+}
 
 test('a new song is in the Library after a reload', async ({ page }) => {
   await createSong(page, { title: 'River Road', key: 'G', body: '[G]Down the [C]river road' });
@@ -48,10 +58,10 @@ test('a pasted chart becomes a song with its chords above their syllables', asyn
   await tapButton(page, 'Paste from clipboard');
 
   const preview = page.getByTestId('paste-preview');
-  const chord = await preview.getByText('C', { exact: true }).boundingBox();
-  const syllable = await preview.getByText('tern', { exact: true }).boundingBox();
-  expect(chord!.x).toBe(syllable!.x);
-  expect(chord!.y).toBeLessThan(syllable!.y);
+  const chord = await getTextBox(preview.getByText('C', { exact: true }));
+  const syllable = await getTextBox(preview.getByText('tern', { exact: true }));
+  expect(chord.x).toBe(syllable.x);
+  expect(chord.y).toBeLessThan(syllable.y);
 
   await tapButton(page, 'Create song');
   await tapButton(page, 'Save');

@@ -15,5 +15,7 @@ export function suggestChords(chart: Chart, soundingKey: Key | null): string[] {
   const usualChords = (isMinorKey(key) ? MINOR_DEGREES : MAJOR_DEGREES).map(
     ([fifths, suffix]) => formatNote(simplifyNote(getTonic(key) + fifths), chart.notation) + suffix,
   );
-  return [...new Set([...listChords(chart.lines), ...usualChords])];
+  const symbols = [...new Set([...listChords(chart.lines), ...usualChords])];
+  // With only usual chords the order is fixed, so that a button does not move when it is used.
+  return symbols.length === usualChords.length ? usualChords : symbols;
 }

@@ -14,6 +14,7 @@ function applyEdit(
 describe('insertChord in ChordPro', () => {
   it.each([
     ['in an empty text', '^', '[Am]^'],
+    ['after a syllable that looks like a chord', 'A^', 'A[Am]^'],
     ['inside a word', 'be^low', 'be[Am]^low'],
     ['instead of the chord under the caret', '[G^7]Row', '[Am]^Row'],
     ['after an opening bracket', '[^Row on', '[Am]^Row on'],

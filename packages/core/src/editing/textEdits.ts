@@ -43,7 +43,11 @@ export function insertChord(
   const lineIndex = getLineIndex(text, caretOffset);
   const lines = classifyLines(text);
   const line = lines[lineIndex];
-  if (line?.kind === 'chords') return insertBareChord(before, after, symbol);
+  if (line?.kind === 'chords') {
+    // In ChordPro a lone `A` is the start of a lyric, as in `A[G]mazing`.
+    const isLyric = format === 'chordpro' && line.row?.tokens.length === 1;
+    return (isLyric ? insertBracketedChord : insertBareChord)(before, after, symbol);
+  }
   if (line && line.kind !== 'lyric' && line.kind !== 'blank') {
     return insertLineBelow(text, caretOffset, format === 'chordpro' ? `[${symbol}]` : symbol, '');
   }

@@ -15,7 +15,12 @@ import { ChartSpans } from './ChartSpans';
  * A textarea cannot style parts of its text. So its text is transparent, and a styled copy with the
  * same metrics lies under it and gives it its height.
  */
-export function ChartInput({ ref, spans, ...props }: ChartInputProps): ReactNode {
+export function ChartInput({
+  ref,
+  spans,
+  onSelectionChange,
+  ...props
+}: ChartInputProps): ReactNode {
   const styles = useChartInputStyles();
   const overlayStyle = {
     color: 'transparent',
@@ -41,6 +46,7 @@ export function ChartInput({ ref, spans, ...props }: ChartInputProps): ReactNode
         ref={inputRef}
         value={spans.map((span) => span.text).join('')}
         style={[styles.text, StyleSheet.absoluteFill, overlayStyle]}
+        onSelectionChange={(event) => onSelectionChange(event.nativeEvent.selection)}
         {...CHART_INPUT_OPTIONS}
         {...props}
       />

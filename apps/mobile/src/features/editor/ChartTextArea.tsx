@@ -49,7 +49,7 @@ export function ChartTextArea({
   const inputRef = useRef<ChartInputHandle>(null);
   const caretOffsetRef = useRef(Infinity);
   const [lastEdit, setLastEdit] = useState<TextEdit | null>(null);
-  const { scrollViewProps, contentWidth, revealCaret } = useUnwrappedLines({ text, format });
+  const { scrollViewProps, revealCaret } = useUnwrappedLines({ text, format });
   const spans = useMemo(
     () => splitChordSpans({ text, format }, MAX_HIGHLIGHTED_LENGTH),
     [text, format],
@@ -62,6 +62,8 @@ export function ChartTextArea({
   }
 
   function handleChangeText(newText: string): void {
+    // iOS also emits a change when only the attributes of the text differ.
+    if (newText === text) return;
     const edit = revertSmartPunctuation(text, caretOffsetRef.current, newText);
     if (edit) applyEdit(edit);
     else onChangeText(newText);
@@ -83,14 +85,14 @@ export function ChartTextArea({
       style={styles.frame}
       {...scrollViewProps}
     >
-      <View style={{ width: contentWidth }}>
+      <View style={styles.content}>
         <ChartInput
           ref={inputRef}
           aria-label={label}
           placeholder={placeholder}
           spans={spans}
           onChangeText={handleChangeText}
-          onSelectionChange={({ nativeEvent: { selection } }) => {
+          onSelectionChange={(selection) => {
             caretOffsetRef.current = selection.start;
             if (selection.start === selection.end) revealCaret(selection.start);
           }}
@@ -108,4 +110,5 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radius.md,
     backgroundColor: colors.surface,
   },
+  content: { flex: 1 },
 }));

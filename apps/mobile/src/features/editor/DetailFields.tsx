@@ -1,7 +1,7 @@
 import type { Notation } from '@standlight/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,7 +25,11 @@ interface DetailFieldsProps {
 }
 
 /** Folder and tags, and the less common fields, which expand on request or to show an error. */
-export function DetailFields({ form, notation, song }: DetailFieldsProps): ReactNode {
+export const DetailFields = memo(function DetailFields({
+  form,
+  notation,
+  song,
+}: DetailFieldsProps): ReactNode {
   const { control } = form;
   const { errors } = useFormState({ control });
   const { libraryId } = useDatabase().account;
@@ -75,7 +79,7 @@ export function DetailFields({ form, notation, song }: DetailFieldsProps): React
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },

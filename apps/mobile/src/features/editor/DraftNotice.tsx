@@ -5,14 +5,20 @@ import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { createStyles, radius, spacing } from '@/theme';
 
-export function DraftNotice({ onDiscard }: { onDiscard: () => void }): ReactNode {
+interface DraftNoticeProps {
+  message: string;
+  actionLabel: string;
+  onPress: () => void;
+}
+
+export function DraftNotice({ message, actionLabel, onPress }: DraftNoticeProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.notice}>
-      <Text variant="metadata" style={styles.message}>
-        Your unsaved draft was restored.
+      <Text variant="metadata" numberOfLines={2} style={styles.message}>
+        {message}
       </Text>
-      <Button variant="plain" label="Discard" onPress={onDiscard} />
+      <Button variant="plain" label={actionLabel} onPress={onPress} />
     </View>
   );
 }

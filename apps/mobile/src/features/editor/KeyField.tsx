@@ -1,4 +1,5 @@
 import {
+  detectSoundingKey,
   formatChordPro,
   formatKey,
   type Key,
@@ -29,9 +30,10 @@ export function KeyField({ form, notation, inferredKey, style }: KeyFieldProps):
   const { field } = useController({ control: form.control, name: 'originalKey' });
   const currentKey = field.value ?? inferredKey;
 
-  async function changeKey(sourceKey: Key, targetKey: Key): Promise<void> {
+  async function changeKey(targetKey: Key): Promise<void> {
     const chart = parseChartText(form.getValues('body'), notation);
-    const transposedChart = transposeChartToKey(chart, sourceKey, targetKey);
+    const sourceKey = field.value ?? detectSoundingKey(chart);
+    const transposedChart = sourceKey && transposeChartToKey(chart, sourceKey, targetKey);
     if (!transposedChart) return field.onChange(targetKey);
 
     const choice = await showDialog<KeyChangeChoice | null>((onResult) => (
@@ -57,7 +59,7 @@ export function KeyField({ form, notation, inferredKey, style }: KeyFieldProps):
         onResult={onResult}
       />
     ));
-    if (currentKey && key) await changeKey(currentKey, key);
+    if (key) await changeKey(key);
     else field.onChange(key);
   }
 

@@ -1,5 +1,5 @@
 import type { Key, Notation } from '@standlight/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -19,7 +19,11 @@ interface MainFieldsProps {
 
 const MIN_COLUMN_WIDTH = 68;
 
-export function MainFields({ form, notation, inferredKey }: MainFieldsProps): ReactNode {
+export const MainFields = memo(function MainFields({
+  form,
+  notation,
+  inferredKey,
+}: MainFieldsProps): ReactNode {
   const { control, setFocus, setValue } = form;
   const { errors } = useFormState({ control });
   const columnStyle = { flex: 1, minWidth: MIN_COLUMN_WIDTH * useWindowDimensions().fontScale };
@@ -77,7 +81,7 @@ export function MainFields({ form, notation, inferredKey }: MainFieldsProps): Re
       <InlineError message={errors.timeSig?.message} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.xs },

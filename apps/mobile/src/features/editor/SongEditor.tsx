@@ -1,5 +1,5 @@
 import { detectSoundingKey, parseChartText, suggestChords } from '@standlight/core';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
@@ -11,8 +11,8 @@ import { ChordBar } from './ChordBar';
 import { DetailFields } from './DetailFields';
 import { DraftNotice } from './DraftNotice';
 import { EditorHeader } from './EditorHeader';
+import type { EditorSession } from './editorSession';
 import { MainFields } from './MainFields';
-import type { EditorSession } from './songDraft';
 import { useChartEditor } from './useChartEditor';
 import { useDraftLifecycle } from './useDraftLifecycle';
 import { useSongForm, useSongFormValues } from './useSongForm';
@@ -39,14 +39,13 @@ export function SongEditor({ session, isRestored, onReset }: SongEditorProps): R
   const form = useSongForm(session.draft);
   const values = useSongFormValues(form);
   const { isClosed, saveDraft, discardDraft } = useDraftLifecycle(session, values);
-  const { textAreaRef, ...editor } = useChartEditor(form, session.format);
+  const { textAreaRef, debouncedBody, ...editor } = useChartEditor(form, session.format);
   const [chordBarHeight, setChordBarHeight] = useState(0);
 
-  const body = useDeferredValue(editor.typedText);
   const { chart, inferredKey } = useMemo(() => {
-    const chart = parseChartText(body, values.notation);
+    const chart = parseChartText(debouncedBody, values.notation);
     return { chart, inferredKey: detectSoundingKey(chart) };
-  }, [body, values.notation]);
+  }, [debouncedBody, values.notation]);
   const key = values.originalKey ?? inferredKey;
   const symbols = useMemo(() => suggestChords(chart, key), [chart, key]);
 
@@ -62,11 +61,17 @@ export function SongEditor({ session, isRestored, onReset }: SongEditorProps): R
         onSave={form.handleSubmit(saveDraft)}
       />
       <KeyboardAwareScrollView
-        bottomOffset={chordBarHeight + spacing.lg}
+        bottomOffset={chordBarHeight + spacing.sm}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        {isRestored && <DraftNotice onDiscard={discardRestoredDraft} />}
+        {isRestored && (
+          <DraftNotice
+            message="Your unsaved draft was restored."
+            actionLabel="Discard"
+            onPress={discardRestoredDraft}
+          />
+        )}
         <MainFields form={form} notation={chart.notation} inferredKey={inferredKey} />
         <DetailFields form={form} notation={chart.notation} song={session.draft.baseSong} />
         <SegmentedControl
@@ -76,6 +81,8 @@ export function SongEditor({ session, isRestored, onReset }: SongEditorProps): R
           onChange={editor.changeFormat}
         />
         <ChartTextArea
+          // A caret offset does not carry over to the other format.
+          key={editor.format}
           ref={textAreaRef}
           label="Chords and lyrics"
           placeholder={PLACEHOLDER_BY_FORMAT[editor.format]}

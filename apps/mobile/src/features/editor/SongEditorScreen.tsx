@@ -8,7 +8,7 @@ import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
 import { useSnapshotQuery } from '@/db/useSnapshotQuery';
 
-import { loadEditorSession } from './songDraft';
+import { loadEditorSession } from './editorSession';
 import { SongEditor } from './SongEditor';
 
 type RouteParameters = { id?: string; folderId?: string; source?: 'paste' };

@@ -11,10 +11,11 @@ export interface ChartInputHandle {
 
 export interface ChartInputProps extends Pick<
   TextInputProps,
-  'aria-label' | 'placeholder' | 'onChangeText' | 'onSelectionChange'
+  'aria-label' | 'placeholder' | 'onChangeText'
 > {
   ref: Ref<ChartInputHandle>;
   spans: TextSpan[];
+  onSelectionChange: (selection: { start: number; end: number }) => void;
 }
 
 export const CHART_FONT_SIZE = 14;

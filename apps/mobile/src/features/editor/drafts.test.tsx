@@ -38,6 +38,15 @@ describe('a draft', () => {
     expect(screen.getByText('Your unsaved draft was restored.')).toBeVisible();
   });
 
+  it('is offered in the Library even if its song was removed', async () => {
+    const { device } = await startEditing();
+    await device.database.orm.delete(songs);
+    await restartApp(device);
+    await pressButton('Continue');
+
+    expect(await findBodyInput()).toHaveTextContent(EDITED_BODY);
+  });
+
   it('can be discarded for the saved song', async () => {
     const { device, editorUrl } = await startEditing();
     await restartApp(device, editorUrl);

@@ -2,12 +2,17 @@ import { seedSong, SONGS } from '@test/fixtures';
 import { fillField, pressButton, pressControl, renderApp, restartApp } from '@test/renderApp';
 import { BODY_LABEL, findBodyInput, openSongEditor, saveAndReadSongs } from '@test/songEditor';
 import { createTestDevice } from '@test/testDevice';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import { createFolder } from '@/db/repositories/folders';
 import { outbox } from '@/db/schema';
 
 const EXACT_TEXT = { normalizer: (text: string) => text };
+
+// React Native's mock of TextInput lacks this native command.
+const setSelection = jest.fn();
+Object.assign(TextInput.prototype, { setSelection });
 
 async function openNewSong() {
   const device = await createTestDevice();
@@ -144,7 +149,7 @@ describe('the chart text', () => {
     expect(within(await findBodyInput()).getByText('E7z')).toHaveStyle({
       textDecorationLine: 'underline',
     });
-    expect(screen.getByText("E7z isn't a chord we know. You can still save.")).toBeVisible();
+    expect(await screen.findByText("E7z isn't a chord we know. You can still save.")).toBeVisible();
     expect(await saveAndReadSongs(device)).toMatchObject([{ body: '[Am]Row [E7z]on' }]);
   });
 
@@ -154,6 +159,7 @@ describe('the chart text', () => {
     await pressButton('Insert C');
 
     expect(await findBodyInput()).toHaveTextContent('    C\nRow on', EXACT_TEXT);
+    await waitFor(() => expect(setSelection).toHaveBeenLastCalledWith(10, 10));
   });
 
   it('gets a grid whose bars the chord buttons fill', async () => {

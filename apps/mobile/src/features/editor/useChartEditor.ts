@@ -7,19 +7,19 @@ import {
   listUnknownChords,
 } from '@standlight/core';
 import { truncate } from 'es-toolkit/compat';
-import { type RefObject, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { type RefObject, useMemo, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 
 import { useWrite } from '@/db/useWrite';
 
 import type { ChartTextAreaHandle } from './ChartTextArea';
-import { preferredFormat } from './songDraft';
+import { preferredFormat } from './editorSession';
+import { useDebouncedValue } from './useDebouncedValue';
 import type { SongForm } from './useSongForm';
 
 interface ChartEditor extends ChartText {
   textAreaRef: RefObject<ChartTextAreaHandle | null>;
-  /** The form's value, which a change of `format` leaves untouched. */
-  typedText: ChartText;
+  debouncedBody: ChartText;
   /** The body's validation error, or else the warning about its unknown chords. */
   message: string | null;
   changeText: (text: string) => void;
@@ -30,24 +30,24 @@ interface ChartEditor extends ChartText {
 
 const MAX_LISTED_CHORDS_LENGTH = 32;
 
-/** Presents the body of `form` in the selected format. */
+/** Presents the body of `form` in the selected format. Only typing changes the body itself. */
 export function useChartEditor({ control }: SongForm, initialFormat: ChartFormat): ChartEditor {
   const runWrite = useWrite();
   const textAreaRef = useRef<ChartTextAreaHandle>(null);
   const [format, setFormat] = useState(initialFormat);
   const { field, fieldState } = useController({ control, name: 'body' });
   const text = useMemo(() => convertChartText(field.value, format), [field.value, format]);
-  const deferredText = useDeferredValue(text);
+  const debouncedBody = useDebouncedValue(field.value);
   const warning = useMemo(
-    () => describeUnknownChords(listUnknownChords({ text: deferredText, format })),
-    [deferredText, format],
+    () => describeUnknownChords(listUnknownChords(debouncedBody)),
+    [debouncedBody],
   );
 
   return {
     textAreaRef,
     text,
     format,
-    typedText: field.value,
+    debouncedBody,
     message: fieldState.error?.message ?? warning,
     changeText: (newText) => field.onChange({ text: newText, format }),
     changeFormat: (newFormat) => {

@@ -6,10 +6,11 @@ import { Keyboard } from 'react-native';
 
 import { useDialogs } from '@/components/sheets/DialogProvider';
 import { showToast } from '@/components/toast/toastStore';
+import { defineSongDraft } from '@/db/repositories/songDrafts';
 import { useDraftWriter } from '@/db/useDraftWriter';
 import { useWrite } from '@/db/useWrite';
 
-import { defineSongDraft, type EditorSession, type SaveResult, saveSong } from './songDraft';
+import { type EditorSession, type SaveResult, saveSong } from './editorSession';
 
 interface DraftLifecycle {
   /** True once the draft is saved or discarded. */

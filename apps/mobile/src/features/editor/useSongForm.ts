@@ -7,7 +7,7 @@ import {
 } from '@standlight/core';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
-import type { SongDraft } from './songDraft';
+import type { SongDraft } from '@/db/repositories/songDrafts';
 
 export type SongForm = UseFormReturn<SongFormValues, unknown, SongFields>;
 

@@ -7,7 +7,6 @@ import { CHART_FONT_SIZE, CHART_PADDING, MAX_FONT_SCALE } from './chartInputOpti
 
 interface UnwrappedLines {
   scrollViewProps: ScrollViewProps & { ref: RefObject<ComponentRef<typeof ScrollView> | null> };
-  contentWidth: number;
   revealCaret: (offset: number) => void;
 }
 
@@ -31,7 +30,7 @@ export function useUnwrappedLines({ text, format }: ChartText): UnwrappedLines {
     const lines = format === 'chordpro' ? [] : text.split('\n');
     return lines.reduce((width, line) => Math.max(width, measureLine(line)), 0);
   }, [text, format]);
-  const contentWidth = Math.max(frameWidth, getPaddedWidth(longestLineWidth));
+  const contentWidth = getPaddedWidth(longestLineWidth);
 
   function revealCaret(offset: number): void {
     const textBeforeCaret = text.slice(0, offset);
@@ -42,10 +41,10 @@ export function useUnwrappedLines({ text, format }: ChartText): UnwrappedLines {
   }
 
   return {
-    contentWidth,
     revealCaret,
     scrollViewProps: {
       ref,
+      contentContainerStyle: { width: contentWidth, minWidth: '100%' },
       // On iOS, keyboard-controller takes an enabled ScrollView whose content fits for the page's.
       scrollEnabled: contentWidth > frameWidth,
       scrollEventThrottle: 16,

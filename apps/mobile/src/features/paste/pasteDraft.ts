@@ -9,7 +9,8 @@ import {
 import type { Transaction } from '@/db/database';
 import { defineDeviceValue, type DeviceValue } from '@/db/repositories/deviceValues';
 import type { PreferenceFields } from '@/db/repositories/preferences';
-import { defineSongDraft, findEditableSong, saveSong } from '@/features/editor/songDraft';
+import { defineSongDraft } from '@/db/repositories/songDrafts';
+import { findEditableSong, saveSong } from '@/features/editor/editorSession';
 
 export interface PasteDraft {
   text: string;

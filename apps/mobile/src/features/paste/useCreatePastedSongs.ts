@@ -4,8 +4,9 @@ import { router } from 'expo-router';
 import { useDialogs } from '@/components/sheets/DialogProvider';
 import { showToast } from '@/components/toast/toastStore';
 import { useDatabase } from '@/db/DatabaseContext';
+import { defineSongDraft } from '@/db/repositories/songDrafts';
 import { useWrite } from '@/db/useWrite';
-import { defineSongDraft } from '@/features/editor/songDraft';
+import { getEditorPath } from '@/features/editor/editorPath';
 
 import { createPastedSongs, type PasteTarget, writeEditorDraft } from './pasteDraft';
 
@@ -20,7 +21,7 @@ export function useCreatePastedSongs(
   const database = useDatabase();
   const runWrite = useWrite();
   const { showMenu } = useDialogs();
-  const editorPath = target.songId ? (`/songs/${target.songId}/edit` as const) : '/songs/new';
+  const editorPath = getEditorPath(target.songId ?? null);
 
   async function storeSongs(editedSong: ParsedSong | null, newSongs: ParsedSong[]): Promise<void> {
     const { isSaved } = await runWrite(async (transaction) => {

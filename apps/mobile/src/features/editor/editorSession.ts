@@ -3,24 +3,15 @@ import {
   createSongFormValues,
   EMPTY_SONG_FIELDS,
   type SongFields,
-  type SongFormValues,
 } from '@standlight/core';
 
 import type { Reader, Transaction } from '@/db/database';
-import { defineDeviceValue, type DeviceValue } from '@/db/repositories/deviceValues';
+import { defineDeviceValue } from '@/db/repositories/deviceValues';
 import { listFolders } from '@/db/repositories/folders';
-import { type PreferenceFields, updateSongPreference } from '@/db/repositories/preferences';
+import { updateSongPreference } from '@/db/repositories/preferences';
+import { defineSongDraft, type SongDraft } from '@/db/repositories/songDrafts';
 import { createSong, findSong, updateSong } from '@/db/repositories/songs';
 import type { Song } from '@/db/schema';
-
-export interface SongDraft {
-  /** The version that the edit started from; null for a new song. */
-  baseSong: Song | null;
-  initialValues: SongFormValues;
-  values: SongFormValues;
-  /** The transposition and capo from the header of a pasted chart. */
-  preference?: PreferenceFields;
-}
 
 export interface EditorSession {
   songId: string | null;
@@ -36,10 +27,6 @@ export interface SaveResult {
 }
 
 export const preferredFormat = defineDeviceValue<ChartFormat>('editorFormat');
-
-export function defineSongDraft(songId: string | null): DeviceValue<SongDraft> {
-  return defineDeviceValue(`songDraft:${songId ?? 'new'}`);
-}
 
 /** Returns null if `songId` has neither a draft nor a song outside Trash. */
 export async function loadEditorSession(

@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react';
+
+const DEBOUNCE_DELAY_MS = 300;
+
+/** Follows `value` once it stops changing, so that work on a whole chart is not done per keystroke. */
+export function useDebouncedValue<Value>(value: Value): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timeout = setTimeout(() => setDebouncedValue(value), DEBOUNCE_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [value]);
+  return debouncedValue;
+}
