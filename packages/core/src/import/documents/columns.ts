@@ -1,4 +1,4 @@
-import { partition, sortBy, uniqBy } from 'es-toolkit';
+import { meanBy, partition, sortBy, uniqBy } from 'es-toolkit';
 
 import { getSectionKind } from '../../chart/sectionLabel';
 import type { Phrase } from './phrases';
@@ -20,6 +20,8 @@ const CHORD_LINE_HEIGHT = 2;
 const MIN_COLUMN_LINE_COUNT = 2;
 /** Columns that hold less than half of a page need a gutter that no gap in a lyric resembles. */
 const WIDE_GUTTER = 4;
+/** With this much more lowercase at their start, the phrases on the right continue the left. */
+const CONTINUATION_RATIO = 0.6;
 
 /** Returns the words of each column in reading order, shifted to the first column's left edge. */
 export function splitColumns(phrases: Phrase[]): Word[][] {
@@ -35,7 +37,7 @@ export function splitColumns(phrases: Phrase[]): Word[][] {
 }
 
 function findColumnSplit(phrases: Phrase[]): ColumnSplit | null {
-  const texts = phrases.filter(({ kind }) => kind === 'prose' || kind === 'label');
+  const texts = phrases.filter(isText);
   const fontSize = getMedianFontSize(texts);
   const minLeft = getLeftEdge(texts) + MIN_COLUMN_WIDTH * fontSize;
   const candidates = uniqBy(
@@ -67,8 +69,8 @@ function splitBefore(start: Phrase, phrases: Phrase[], fontSize: number): Column
       phrase.baseline > minBaseline &&
       !isBelow(phrase),
   );
-  const alignedTexts = alignedPhrases.filter(({ kind }) => kind === 'prose' || kind === 'label');
-  if (alignedTexts.length < MIN_COLUMN_LINE_COUNT) return null;
+  const hasChords = phrases.some((phrase) => isChordAbove(phrase, start, fontSize));
+  if (alignedPhrases.filter(isText).length < (hasChords ? 1 : MIN_COLUMN_LINE_COUNT)) return null;
 
   // The right column starts with its first aligned line, so that a page header stays in one piece.
   const firstBaseline = Math.min(...alignedPhrases.map(({ baseline }) => baseline));
@@ -79,15 +81,35 @@ function splitBefore(start: Phrase, phrases: Phrase[], fontSize: number): Column
   return { above, left, right, below };
 }
 
-/** Tells columns from margin labels, and from equal gaps in a few repeated lyrics. */
+/** Tells columns from margin labels, and from lyrics whose gaps happen to be aligned. */
 function isColumnSplit({ above, left, right, below }: ColumnSplit, fontSize: number): boolean {
-  const lyrics = left.filter(({ kind, text }) => kind === 'prose' && getSectionKind(text) === null);
-  if (lyrics.length < MIN_COLUMN_LINE_COUNT) return false;
-  const gutterWidth = getLeftEdge(right) - Math.max(...lyrics.map((phrase) => phrase.right));
-  return (
-    left.length + right.length > above.length + below.length ||
-    gutterWidth >= WIDE_GUTTER * fontSize
+  const leftLyrics = left.filter(
+    ({ kind, text }) => kind === 'prose' && getSectionKind(text) === null,
   );
+  const rightTexts = right.filter(isText);
+  if (leftLyrics.length < MIN_COLUMN_LINE_COUNT) return false;
+  if (getLowercaseRatio(rightTexts) - getLowercaseRatio(leftLyrics) > CONTINUATION_RATIO)
+    return false;
+
+  const gutterWidth = getLeftEdge(right) - Math.max(...leftLyrics.map((phrase) => phrase.right));
+  const fillsPage = left.length + right.length > above.length + below.length;
+  return (
+    gutterWidth >= WIDE_GUTTER * fontSize ||
+    (fillsPage && rightTexts.length >= MIN_COLUMN_LINE_COUNT)
+  );
+}
+
+function isChordAbove({ kind, left, baseline }: Phrase, lyric: Phrase, fontSize: number): boolean {
+  const rise = (lyric.baseline - baseline) / fontSize;
+  return kind === 'chords' && left >= lyric.left && rise > 0 && rise < CHORD_LINE_HEIGHT;
+}
+
+function isText({ kind }: Phrase): boolean {
+  return kind === 'prose' || kind === 'label';
+}
+
+function getLowercaseRatio(phrases: Phrase[]): number {
+  return meanBy(phrases, ({ text }) => Number(/^\p{Ll}/u.test(text)));
 }
 
 function getLeftEdge(phrases: Phrase[]): number {

@@ -32,7 +32,6 @@ export function removeDiagrams(phrases: Phrase[], pageWidth: number): Phrase[] {
   return phrases.filter((phrase) => !diagramNames.some((name) => isInDiagram(phrase, name)));
 }
 
-/** Finds different chords that are centered above each other, with no text beside or between. */
 function findSidebar(
   names: Phrase[],
   phrases: Phrase[],
@@ -42,25 +41,25 @@ function findSidebar(
   const outerNames = names.filter(
     (name) => Math.abs(getCenter(name) / pageWidth - 0.5) > 0.5 - SIDEBAR_RATIO,
   );
-  const isLyric = (phrase: Phrase): boolean =>
-    phrase.kind === 'prose' && !isMisreadGrid(phrase, fontSize);
-  return outerNames.filter((name) => {
-    const stack = outerNames.filter((other) => isAligned(name, other, fontSize));
-    const [top, bottom] = [stack[0]?.baseline ?? 0, stack.at(-1)?.baseline ?? 0];
-    const crossesStack = (phrase: Phrase): boolean =>
-      phrase.baseline > top &&
-      phrase.baseline < bottom + MIN_DIAGRAM_SIZE * fontSize &&
-      phrase.left < name.right + fontSize &&
-      phrase.right > name.left - fontSize;
-    return (
-      stack.length > 1 &&
-      areDistinct(stack) &&
-      listDistances(stack, (phrase) => phrase.baseline).every(
-        (distance) => distance >= MIN_DIAGRAM_SIZE * fontSize,
-      ) &&
-      !phrases.some((phrase) => isLyric(phrase) && crossesStack(phrase))
-    );
-  });
+  return uniqBy(outerNames, (name) => Math.round(getCenter(name) / fontSize / ALIGNMENT_TOLERANCE))
+    .map((name) => outerNames.filter((other) => isAligned(name, other, fontSize)))
+    .filter((stack) => isSidebar(stack, phrases, fontSize))
+    .flat();
+}
+
+/** Tells whether chords that are centered above each other differ and have no text between them. */
+function isSidebar(stack: Phrase[], phrases: Phrase[], fontSize: number): boolean {
+  const [firstName, lastName] = [stack[0], stack.at(-1)];
+  if (!firstName || !lastName || firstName === lastName || !areDistinct(stack)) return false;
+  const isLyricInStack = (phrase: Phrase): boolean =>
+    phrase.kind === 'prose' &&
+    !isMisreadGrid(phrase, fontSize) &&
+    phrase.baseline > firstName.baseline &&
+    phrase.baseline < lastName.baseline + MIN_DIAGRAM_SIZE * fontSize &&
+    phrase.left < firstName.right + fontSize &&
+    phrase.right > firstName.left - fontSize;
+  const distances = listDistances(stack, (name) => name.baseline);
+  return Math.min(...distances) >= MIN_DIAGRAM_SIZE * fontSize && !phrases.some(isLyricInStack);
 }
 
 /** Finds rows of evenly spaced names that list the page's chords, before or after all others. */

@@ -19,9 +19,10 @@ interface MarginLines {
 const MARGIN_RATIO = 0.11;
 const MIN_BODY_DISTANCE = 1.8;
 const MAX_SMALL_PRINT_RATIO = 0.85;
-const FOOTER_PART_GAP = 2;
+const PART_GAP = 2;
 const PAGE_NUMBER =
   /^\W*(?:(?:page|seite|p[aá]g(?:ina)?\.?) ?)?\d{1,3}(?: ?(?:\/|of) ?\d{1,3})?\W*$/i;
+const PAGE_SUFFIX = / (?:[-–|](?: page)?|page) \d{1,3}(?: ?(?:\/|of) ?\d{1,3})?$/i;
 /** The address and the date that a browser prints around a page. */
 const PRINT_STAMP = /^(?:https?|file):\/\/|^\d{1,4}[./-]\d{1,2}[./-]\d{1,4},? \d{1,2}:\d\d/;
 const CONTENTS_ENTRY = /(?:\. ?){5}\d{1,3}$/;
@@ -33,7 +34,7 @@ export function removePageMargins(pages: LinePage[]): LinePage[] {
     margins.flatMap(({ header, footer }) => uniq([...header, ...footer].map(getRepetitionKey))),
     (key) => key,
   );
-  const keptKeys = new Set<string>();
+  let seenKeys = new Set<string>();
 
   return pages.map((page, pageIndex) => {
     const { header = [], footer = [] } = margins[pageIndex] ?? {};
@@ -46,10 +47,15 @@ export function removePageMargins(pages: LinePage[]): LinePage[] {
       const key = getRepetitionKey(line);
       const isRepeated = (pageCounts[key] ?? 0) > 1;
       const isSmallPrint = line.fontSize <= MAX_SMALL_PRINT_RATIO * bodySize;
-      if (footer.includes(line)) return isRepeated || isSmallPrint ? findCredits(line) : line;
-      // The first occurrence of a running header can be the song's title.
-      if (keptKeys.has(key) || (isRepeated && isSmallPrint)) return [];
-      keptKeys.add(key);
+      if (footer.includes(line)) {
+        if (!isRepeated && !isSmallPrint) return line;
+        if (seenKeys.has(key)) return [];
+        seenKeys.add(key);
+        return findCredits(line);
+      }
+      if (seenKeys.has(key) || (isRepeated && isSmallPrint)) return [];
+      // A new header can be the title of the next song, which has credits of its own.
+      seenKeys = new Set([key]);
       return line;
     });
     return { ...page, lines };
@@ -78,11 +84,12 @@ function findMarginLines({ width, height, lines }: LinePage): MarginLines {
   };
 }
 
-/** Returns the text of `line` without the page number at either end. */
-function getRepetitionKey({ text }: TextLine): string {
-  return `:${text.replace(/^\d+ |(?: -)? \d+(?: ?(?:\/|of) ?\d+)?$/g, '')}`;
+/** Returns the text of `line` without its page number. */
+function getRepetitionKey(line: TextLine): string {
+  const parts = splitLine(line, PART_GAP).map(({ text }) => text.replace(PAGE_SUFFIX, ''));
+  return JSON.stringify(parts.filter((text) => !PAGE_NUMBER.test(text)));
 }
 
 function findCredits(line: TextLine): TextLine[] {
-  return splitLine(line, FOOTER_PART_GAP).filter((part) => parseServiceLine(part.text));
+  return splitLine(line, PART_GAP).filter((part) => parseServiceLine(part.text));
 }
