@@ -1,4 +1,5 @@
 export * from './annotations';
 export * from './deviceValues';
 export * from './entities';
+export * from './imports';
 export * from './sync';
