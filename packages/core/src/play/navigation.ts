@@ -54,16 +54,23 @@ export function resolvePageIndex(
   return index === -1 ? pages.length - 1 : index;
 }
 
+/** Returns where a request leads back to: the start of the set if its entry has been removed. */
+export function findReturnPosition({ entries, returnPosition }: PlayOrder): PlayPosition | null {
+  const [firstEntry] = entries;
+  if (!returnPosition || !firstEntry) return null;
+  const isInSet = entries.some((entry) => isSameSong(entry, returnPosition));
+  return isInSet ? returnPosition : getStartPosition(firstEntry);
+}
+
 /** Returns the song before or after `song`, or `null` at either end of the set. */
 export function findAdjacentSong(
-  { entries, returnPosition }: PlayOrder,
+  order: PlayOrder,
   song: SongReference,
   direction: TurnDirection,
 ): SongReference | null {
-  const index = entries.findIndex((entry) => isSameSong(entry, song));
-  if (index !== -1) return entries[index + direction] ?? null;
-  if (direction === -1 || !returnPosition) return null;
-  return entries.find((entry) => isSameSong(entry, returnPosition)) ?? entries[0] ?? null;
+  const index = order.entries.findIndex((entry) => isSameSong(entry, song));
+  if (index !== -1) return order.entries[index + direction] ?? null;
+  return direction === 1 ? findReturnPosition(order) : null;
 }
 
 /** Returns the position one page away, or `null` at either end of the set. */

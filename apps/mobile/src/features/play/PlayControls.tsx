@@ -17,36 +17,51 @@ import { type Metronome, useMetronome } from './metronome/useMetronome';
 import { setScrollStatus, toggleMetronome, usePlayStore } from './playStore';
 import { ScrollSpeedSlider } from './scroll/ScrollSpeedSlider';
 
-const MAX_PANEL_WIDTH = 840;
-const MIN_BUTTON_WIDTH = 124;
+const MIN_BUTTON_WIDTH = 116;
+
+interface PlayControlsProps {
+  reader: SongReader;
+  margin: number;
+}
 
 /** The control panel, which lies over the page, and the metronome, which also runs without it. */
-export function PlayControls({ reader }: { reader: SongReader }): ReactNode {
-  const styles = useStyles();
-  const { left, right, bottom } = useSafeAreaInsets();
-  const isWide = useWidthClass() !== 'compact';
+export function PlayControls(props: PlayControlsProps): ReactNode {
   const areControlsVisible = usePlayStore((state) => state.areControlsVisible);
-  const metronome = useMetronome(reader.song);
+  const metronome = useMetronome(props.reader.song);
   const { meter, isFlashing, elapsedMs } = metronome;
   return (
     <>
-      {areControlsVisible && (
-        <View style={[styles.panelArea, { left, right }]}>
-          <View style={[styles.panel, { paddingBottom: Math.max(bottom, spacing.md) }]}>
-            <SongDiagramStrip reading={reader} />
-            <View style={isWide ? styles.sideBySide : styles.stacked}>
-              <View style={[styles.row, isWide && styles.fill]}>
-                <ScrollControls reader={reader} />
-              </View>
-              <View style={[styles.row, isWide && styles.fill]}>
-                <MetronomeControls {...metronome} />
-              </View>
-            </View>
-          </View>
-        </View>
-      )}
+      {areControlsVisible && <ControlPanel {...props} metronome={metronome} />}
       {meter && isFlashing && <EdgeFlash meter={meter} elapsedMs={elapsedMs} />}
     </>
+  );
+}
+
+function ControlPanel({
+  reader,
+  margin,
+  metronome,
+}: PlayControlsProps & { metronome: Metronome }): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isWide = useWidthClass() !== 'compact';
+  const padding = {
+    paddingLeft: insets.left + margin,
+    paddingRight: insets.right + margin,
+    paddingBottom: Math.max(insets.bottom, spacing.md),
+  };
+  return (
+    <View style={[styles.panel, padding]}>
+      <SongDiagramStrip reading={reader} />
+      <View style={isWide ? styles.sideBySide : styles.stacked}>
+        <View style={[styles.row, isWide && styles.fill]}>
+          <ScrollControls reader={reader} />
+        </View>
+        <View style={[styles.row, isWide && styles.fill]}>
+          <MetronomeControls {...metronome} />
+        </View>
+      </View>
+    </View>
   );
 }
 
@@ -93,13 +108,16 @@ function MetronomeControls({ meter, isRunning, elapsedMs }: Metronome): ReactNod
 }
 
 const useStyles = createStyles((colors) => ({
-  panelArea: { position: 'absolute', bottom: 0, alignItems: 'center', pointerEvents: 'box-none' },
   panel: {
-    width: '100%',
-    maxWidth: MAX_PANEL_WIDTH,
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
     gap: spacing.sm,
     paddingTop: spacing.sm,
-    paddingHorizontal: spacing.md,
+    // Separates the panel from a chorus, which has the same background.
+    borderTopWidth: 1,
+    borderColor: colors.divider,
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
     backgroundColor: colors.surface,

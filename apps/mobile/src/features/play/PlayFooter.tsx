@@ -122,7 +122,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.md,
+    gap: spacing.lg,
   },
   pageIndicator: { height: '100%', justifyContent: 'center' },
   nextSong: { height: '100%', flexShrink: 1, flexDirection: 'row', alignItems: 'center' },

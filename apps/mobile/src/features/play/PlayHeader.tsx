@@ -91,7 +91,12 @@ function PositionChip({
 }
 
 const styles = StyleSheet.create({
-  header: { height: HEADER_HEIGHT, flexDirection: 'row', alignItems: 'center' },
+  header: {
+    height: HEADER_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingBottom: spacing.xs,
+  },
   texts: { flex: 1, height: '100%', justifyContent: 'center', paddingRight: spacing.xs },
   pressed: { opacity: PRESSED_OPACITY },
 });

@@ -1,13 +1,12 @@
 import { getStartPosition, type PlayPosition } from '@standlight/core';
-import { useQuery } from '@tanstack/react-query';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useLayoutEffect, useMemo, useState } from 'react';
 
 import { LoadingState } from '@/components/LoadingState';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
-import { useDatabase } from '@/db/DatabaseContext';
 import type { SetlistWithEntries } from '@/db/repositories/setlists';
+import { useSnapshotQuery } from '@/db/useSnapshotQuery';
 import { useSetlist } from '@/features/setlists/setlistQueries';
 
 import { NothingToPlay } from './NothingToPlay';
@@ -23,14 +22,8 @@ type PlayParameters = { setlistId?: string; entryId?: string; songId?: string };
 export function PlayScreen(): ReactNode {
   const parameters = useLocalSearchParams<PlayParameters>();
   const isFocused = useIsFocused();
-  const database = useDatabase();
   const setlistQuery = useSetlist(parameters.setlistId ?? '');
-  const savedSessionQuery = useQuery({
-    queryKey: ['savedPlaySession'],
-    queryFn: () => findSavedSession(database),
-    staleTime: Infinity,
-    gcTime: 0,
-  });
+  const savedSessionQuery = useSnapshotQuery(['savedPlaySession'], findSavedSession);
   return (
     <Screen>
       {isFocused && <StageEffects />}

@@ -90,7 +90,7 @@ export function Player({ position, currentItem, entries }: PlayerProps): ReactNo
           margin={margin}
         />
       </View>
-      <PlayControls reader={reader} />
+      <PlayControls reader={reader} margin={margin} />
       <PlaySheets reader={reader} entries={entries} currentSong={returnPosition ?? position} />
     </>
   );

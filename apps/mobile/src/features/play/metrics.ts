@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 import { useWindowDimensions } from 'react-native';
 
 // The bars have fixed heights, so that neither the controls nor a long title reflow the page.
-export const HEADER_HEIGHT = 60;
+export const HEADER_HEIGHT = 68;
 export const FOOTER_HEIGHT = 44;
 /** The largest system font scale that those heights hold. */
 export const MAX_BAR_FONT_SCALE = 1.3;

@@ -1,5 +1,6 @@
 import {
   findAdjacentPosition,
+  findReturnPosition,
   type PageRange,
   type PlayPosition,
   type SongReference,
@@ -68,8 +69,11 @@ export function goToPosition(position: PlayPosition): void {
 }
 
 export function returnToSet(): void {
-  const { returnPosition } = getState();
-  if (returnPosition) goToPosition(returnPosition);
+  const { returnPosition, pageSource } = getState();
+  const position = pageSource
+    ? findReturnPosition({ entries: pageSource.entries, returnPosition })
+    : returnPosition;
+  if (position) goToPosition(position);
 }
 
 /** Handles a pedal press or a tap: scrolls a continuous page, or else shows the adjacent page. */

@@ -71,7 +71,7 @@ export function FontSizeScreen(): ReactNode {
             />
           </View>
           <Text variant="metadata" color="textSecondary">
-            Play Mode is larger still, and grows the type to fill each page.
+            Applies to every chart. Play Mode is larger still.
           </Text>
         </View>
         <ChartPreview lines={PREVIEW_LINES} fontScale={previewScale} margin={spacing.md} />

@@ -6,6 +6,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Text } from '@/components/Text';
 import { TitleHeader } from '@/components/TitleHeader';
+import { SyncStatusSection } from '@/features/sync/SyncStatusSection';
 
 import { ReadingSection } from './ReadingSection';
 import { StageSection } from './StageSection';
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactNode {
     <Screen>
       <TitleHeader title="Settings" hasFormWidth />
       <ScreenScrollView>
+        <SyncStatusSection />
         <ReadingSection />
         <StageSection />
         <Text variant="metadata" color="textTertiary" style={styles.version}>
