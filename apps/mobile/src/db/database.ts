@@ -100,6 +100,8 @@ async function openMigratedConnection(
 ): Promise<SqlConnection> {
   const connection = await databaseFiles.openConnection(getDatabaseFileName(accountId));
   try {
+    // A browser pays per page that it reads or writes. The size applies only to a new file.
+    await connection.executeScript('PRAGMA page_size = 32768');
     await connection.executeScript('PRAGMA journal_mode = WAL');
     await applyMigrations(connection);
     return connection;

@@ -1,5 +1,5 @@
-import { eq, inArray } from 'drizzle-orm';
-import { chunk, isUndefined, omit, omitBy } from 'es-toolkit';
+import { inArray } from 'drizzle-orm';
+import { chunk, groupBy, isUndefined, omit, omitBy } from 'es-toolkit';
 
 import type { Transaction } from './database';
 import { type DerivedSongColumn, deriveSongColumns } from './derivedColumns';
@@ -87,16 +87,20 @@ export async function updateEntities<Type extends EntityType>(
   let updatedAt = await getCorrectedTime(transaction);
   for (const row of rowById.values()) updatedAt = Math.max(updatedAt, row.updatedAt + 1);
 
-  const changes = [];
-  for (const { id, fields: rawFields, baseBodyUpdatedAt } of updates) {
+  const changes = updates.map(({ id, fields: rawFields, baseBodyUpdatedAt }) => {
     const fields = sanitizeFields(rawFields);
     const libraryId = rowById.get(id)?.libraryId;
     if (!libraryId) throw new Error(`Cannot update ${entityType} ${id}: it does not exist.`);
-    await transaction.orm
-      .update(table)
-      .set(buildColumnValues(fields, updatedAt))
-      .where(eq(table.id, id));
-    changes.push({ entityType, entityId: id, libraryId, updatedAt, baseBodyUpdatedAt, fields });
+    return { entityType, entityId: id, libraryId, updatedAt, baseBodyUpdatedAt, fields };
+  });
+  // Rows that get the same values share a statement, which makes bulk edits fast.
+  const changesByFields = groupBy(changes, ({ fields }) => JSON.stringify(fields));
+  for (const group of Object.values(changesByFields)) {
+    const values = buildColumnValues(group[0]?.fields ?? {}, updatedAt);
+    const groupIds = group.map(({ entityId }) => entityId);
+    for (const batch of chunk(groupIds, MAX_ROWS_PER_STATEMENT)) {
+      await transaction.orm.update(table).set(values).where(inArray(table.id, batch));
+    }
   }
   await appendToOutbox(transaction, changes);
 }

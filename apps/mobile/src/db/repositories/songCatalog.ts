@@ -1,11 +1,15 @@
 import { Mutex } from 'async-mutex';
 import { getTableName, gt, sql } from 'drizzle-orm';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { chunk, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 
 import type { Reader } from '../database';
-import { songs } from '../schema';
-import { listSongSummaries, SONG_SUMMARY_SOURCES, type SongSummary } from './songSummaries';
+import {
+  listAllSongSummaries,
+  listSongSummaries,
+  SONG_SUMMARY_SOURCES,
+  type SongSummary,
+} from './songSummaries';
 
 interface Catalog {
   mutex: Mutex;
@@ -13,9 +17,6 @@ interface Catalog {
   /** The last change that `summaries` reflects, or `null` before the first read. */
   sequence: number | null;
 }
-
-/** Small enough that a song opened during the first read waits for only a few milliseconds. */
-const BATCH_SIZE = 200;
 
 /** A temporary table: it belongs to the connection, so no migration creates it. */
 const songChanges = sqliteTable('song_changes', {
@@ -39,12 +40,7 @@ export function readSongCatalog(database: Reader): Promise<SongSummary[]> {
   return catalog.mutex.runExclusive(async () => {
     if (catalog.sequence === null) {
       await createChangeLog(database);
-      const rows = await database.orm.select({ id: songs.id }).from(songs);
-      catalog.summaries = await reloadSummaries(
-        database,
-        [],
-        rows.map(({ id }) => id),
-      );
+      catalog.summaries = await listAllSongSummaries(database);
       catalog.sequence = 0;
     }
     const changes = await database.orm
@@ -66,11 +62,8 @@ async function reloadSummaries(
 ): Promise<SongSummary[]> {
   if (ids.length === 0) return summaries;
   const staleIds = new Set(ids);
-  const currentSummaries = summaries.filter(({ id }) => !staleIds.has(id));
-  for (const batch of chunk(ids, BATCH_SIZE)) {
-    currentSummaries.push(...(await listSongSummaries(database, batch)));
-  }
-  return currentSummaries;
+  const unchangedSummaries = summaries.filter(({ id }) => !staleIds.has(id));
+  return [...unchangedSummaries, ...(await listSongSummaries(database, ids))];
 }
 
 /**

@@ -6,8 +6,9 @@ import {
   type SongOrder,
   type SortableSong,
 } from '@standlight/core';
-import { and, desc, eq, exists, inArray, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, between, desc, eq, exists, inArray, isNull, max, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { chunk } from 'es-toolkit';
 
 import type { Reader } from '../database';
 import { attachments, type Song, songPreferences, songs } from '../schema';
@@ -27,8 +28,11 @@ export interface SongSummary
 interface SummaryQuery {
   where: SQL;
   orderBy?: (SQL | SQLiteColumn)[];
-  limit: number;
+  limit?: number;
 }
+
+/** Other reads run between two batches, so opening a song never waits for the whole library. */
+const BATCH_SIZE = 200;
 
 /** The tables that a summary is read from, each with its column that holds the song's id. */
 export const SONG_SUMMARY_SOURCES = [
@@ -56,13 +60,32 @@ export function listFirstSongSummaries(
 }
 
 /** Leaves out the songs that are missing or in Trash. */
-export function listSongSummaries(reader: Reader, ids: string[]): Promise<SongSummary[]> {
-  return selectSummaries(reader, { where: inArray(songs.id, ids), limit: ids.length });
+export async function listSongSummaries(reader: Reader, ids: string[]): Promise<SongSummary[]> {
+  const summaries = [];
+  for (const batch of chunk(ids, BATCH_SIZE)) {
+    summaries.push(...(await selectSummaries(reader, { where: inArray(songs.id, batch) })));
+  }
+  return summaries;
+}
+
+/** Reads every song outside Trash in storage order, which visits each page of the file once. */
+export async function listAllSongSummaries(reader: Reader): Promise<SongSummary[]> {
+  const rowId = sql`${songs}.rowid`;
+  const result = await reader.orm
+    .select({ maxRowId: max(rowId) })
+    .from(songs)
+    .get();
+  const summaries = [];
+  for (let start = 1; start <= Number(result?.maxRowId); start += BATCH_SIZE) {
+    const where = between(rowId, start, start + BATCH_SIZE - 1);
+    summaries.push(...(await selectSummaries(reader, { where })));
+  }
+  return summaries;
 }
 
 async function selectSummaries(
   { orm }: Reader,
-  { where, orderBy = [], limit }: SummaryQuery,
+  { where, orderBy = [], limit = BATCH_SIZE }: SummaryQuery,
 ): Promise<SongSummary[]> {
   const songAttachments = orm
     .select({ id: attachments.id })
@@ -101,7 +124,7 @@ async function selectSummaries(
     .orderBy(...orderBy)
     .limit(limit);
 
-  // A SQL condition on `deletedAt` would make SQLite scan a sort index instead of seeking each id.
+  // A SQL condition on `deletedAt` would make SQLite scan a sort index instead of seeking the rows.
   return rows
     .filter(({ deletedAt }) => deletedAt === null)
     .map(({ song, originalKey, notation, transpose, transposeBaseKey, hasAttachments }) => {

@@ -6,6 +6,8 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { TitleHeader } from '@/components/TitleHeader';
+import { SyncBanner } from '@/features/sync/SyncBanner';
+import { SyncStatusButton } from '@/features/sync/SyncStatusButton';
 
 import { buildAddSongActions } from './addSongActions';
 import { useTrashItems } from './useTrashItems';
@@ -17,6 +19,7 @@ export function EmptyLibrary(): ReactNode {
   return (
     <>
       <TitleHeader title="Library">
+        <SyncStatusButton />
         {trashItems.length > 0 && (
           <IconButton
             icon={Trash}
@@ -26,6 +29,7 @@ export function EmptyLibrary(): ReactNode {
           />
         )}
       </TitleHeader>
+      <SyncBanner />
       <EmptyState
         title="Add your first song"
         message="Bring your whole library from another app, paste a chart from a website, or write your own."

@@ -5,6 +5,7 @@ import { memo, type ReactNode } from 'react';
 import { IconButton } from '@/components/IconButton';
 import { useDialogs } from '@/components/sheets/DialogProvider';
 import { TitleHeader } from '@/components/TitleHeader';
+import { SyncStatusButton } from '@/features/sync/SyncStatusButton';
 
 import { buildAddSongActions } from './addSongActions';
 import { useSongOrder } from './useSongOrder';
@@ -18,6 +19,7 @@ export const LibraryHeader = memo(function LibraryHeader({
   const { showOrderMenu } = useSongOrder();
   return (
     <TitleHeader title="Library">
+      <SyncStatusButton />
       <IconButton
         icon={ArrowDownUp}
         label="Sort songs"

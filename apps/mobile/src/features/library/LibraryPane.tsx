@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { SearchField } from '@/components/SearchField';
 import type { SongSummary } from '@/db/repositories/songSummaries';
+import { SyncBanner } from '@/features/sync/SyncBanner';
 import { spacing } from '@/theme';
 
 import { FilterBar } from './FilterBar';
@@ -63,6 +64,7 @@ export function LibraryPane({
         )}
       </View>
       <FilterBar filter={filter} songCount={isComplete ? songs.length : undefined} />
+      <SyncBanner />
       <View style={styles.fill}>
         {matches.length === 0 ? (
           <NoMatches library={library} />
@@ -71,6 +73,7 @@ export function LibraryPane({
             matches={matches}
             query={query}
             scrollResetKey={listKey}
+            isLoadingMore={!isComplete}
             checkedIds={selectedIds}
             openSongId={selectedIds ? null : openSongId}
             onPressSong={selectedIds ? toggleSong : onOpenSong}

@@ -7,6 +7,8 @@ import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
 import { SplitView } from '@/components/SplitView';
 import type { SongSummary } from '@/db/repositories/songSummaries';
+import { UnsavedDraftBanner } from '@/features/editor/UnsavedDraftBanner';
+import { ImportBanner } from '@/features/import/ImportBanner';
 import { SongView } from '@/features/song/SongView';
 import { useWidthClass } from '@/theme';
 
@@ -46,6 +48,8 @@ export function LibraryScreen(): ReactNode {
       <QueryBoundary query={library.songsQuery} errorTitle="Couldn't read your songs">
         {renderSongs}
       </QueryBoundary>
+      <UnsavedDraftBanner />
+      <ImportBanner />
     </Screen>
   );
 }

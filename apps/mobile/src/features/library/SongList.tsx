@@ -4,6 +4,7 @@ import { memo, type ReactNode, useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { LoadingState } from '@/components/LoadingState';
 import type { SongSummary } from '@/db/repositories/songSummaries';
 
 import { SongRow } from './SongRow';
@@ -16,6 +17,8 @@ export interface SongListProps {
   /** If set, the rows are checkboxes. */
   checkedIds?: ReadonlySet<string>;
   openSongId?: string | null;
+  /** Shows that `matches` may be incomplete. */
+  isLoadingMore?: boolean;
   renderAccessory?: (song: SongSummary) => ReactNode;
   onPressSong: (song: SongSummary) => void;
   onLongPressSong?: (song: SongSummary) => void;
@@ -23,6 +26,9 @@ export interface SongListProps {
 
 /** FlashList would otherwise follow the top row to wherever a new search result puts it. */
 const FIXED_SCROLL_OFFSET = { disabled: true };
+
+/** Each search keystroke renders every mounted row, so few are kept outside the viewport. */
+const DRAW_DISTANCE = 150;
 
 const getMatchKey = ({ song }: SongMatch<SongSummary>): string => song.id;
 
@@ -32,6 +38,7 @@ export const SongList = memo(function SongList({
   scrollResetKey,
   checkedIds,
   openSongId,
+  isLoadingMore = false,
   renderAccessory,
   onPressSong,
   onLongPressSong,
@@ -48,10 +55,12 @@ export const SongList = memo(function SongList({
       ref={listRef}
       data={matches}
       keyExtractor={getMatchKey}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={{ paddingBottom }}
+      ListFooterComponent={isLoadingMore ? LoadingState : null}
       renderItem={({ item: { song, isLyricMatch } }) => (
         <SongRow
           song={song}
