@@ -11,6 +11,18 @@ jest.mock(
   () => jest.requireActual('./keyEventModule').keyEventModule,
 );
 
+// The Android date picker requires its four native modules when it is imported.
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
+  () => ({}),
+);
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
+  () => ({}),
+);
+
 let loggedErrors: string[] = [];
 
 beforeEach(() => {
