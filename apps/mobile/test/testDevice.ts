@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { openSqlite } from '@standlight/core/import/test/openSqlite';
+
 import { createApiClient } from '@/api/client';
 import { openDatabase } from '@/db/database';
 import { SESSION_STORAGE_KEY } from '@/features/auth/sessionStore';
@@ -45,6 +47,7 @@ export async function createTestDevice({
     auth: createFakeAuth(),
     secureStorage: createMemoryStorage(),
     databaseFiles: createMemoryDatabaseFiles(),
+    openSqlite,
     fileStorage: createMemoryFileStorage(),
     filePicker: { pickFiles: jest.fn().mockResolvedValue([]) },
     loopPlayer: createSilentLoopPlayer(),
@@ -62,13 +65,19 @@ export async function createTestDevice({
   return { account, services, database, server, setOnline };
 }
 
-/** Pushes and pulls once for a device whose app is not running, also if it is offline. */
-export async function syncDevice({ account, database, server }: TestDevice) {
+/** The context's client reaches the server also if the device is offline. */
+export function createSyncContext({ account, database, server }: TestDevice) {
   const accessToken = getFakeToken(account);
   const api = createApiClient(createMemoryNetwork(server, true).http, {
     getAccessToken: () => accessToken,
     refreshAccessToken: async () => accessToken,
   });
-  await pushChanges({ database, api });
-  await pullChanges({ database, api });
+  return { database, api };
+}
+
+/** Pushes and pulls once, for a device whose app is not running. */
+export async function syncDevice(device: TestDevice) {
+  const context = createSyncContext(device);
+  await pushChanges(context);
+  await pullChanges(context);
 }

@@ -1,8 +1,11 @@
 /** The wording of SQLite, the file systems and the browsers; their errors share no code. */
 const STORAGE_FULL_PATTERN = /disk is full|no space left|enough space|out of space|quota/i;
 
-export function describeWriteError(error: unknown): string {
+export function describeWriteError(
+  error: unknown,
+  fallbackMessage = "Couldn't save that change. Try again.",
+): string {
   return STORAGE_FULL_PATTERN.test(String(error))
     ? "Couldn't save because this device is full. Free some space and try again."
-    : "Couldn't save that change. Try again.";
+    : fallbackMessage;
 }

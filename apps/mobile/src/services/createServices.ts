@@ -9,6 +9,7 @@ import { filePicker } from './filePicker';
 import { fileStorage } from './fileStorage';
 import { loopPlayer } from './loopPlayer';
 import { network } from './network';
+import { openSqlite } from './openSqlite';
 import { secureStorage } from './secureStorage';
 import type { Services } from './types';
 
@@ -24,6 +25,7 @@ export function createServices(options: Pick<Services, 'apiUrl' | 'reporting'>):
     auth: createAuthService(createApiClient(http)),
     secureStorage,
     databaseFiles,
+    openSqlite,
     fileStorage,
     filePicker,
     loopPlayer,

@@ -1,3 +1,4 @@
+import type { OpenSqlite } from '@standlight/core/import';
 import type { AxiosInstance } from 'axios';
 
 import type { DatabaseFiles } from '@/db/connection';
@@ -23,6 +24,7 @@ export interface Services {
   auth: AuthService;
   secureStorage: SecureStorage;
   databaseFiles: DatabaseFiles;
+  openSqlite: OpenSqlite;
   fileStorage: FileStorage;
   filePicker: FilePicker;
   loopPlayer: LoopPlayer;

@@ -22,3 +22,8 @@ export const MAX_FILE_NAME_LENGTH = 255;
 /** Measured in UTF-8. */
 export const MAX_BODY_BYTES = 200 * 1024;
 export const MAX_ATTACHMENT_BYTES = 50 * 1024 * 1024;
+
+/** Applies to an archive both as a file and inflated. */
+export const MAX_ARCHIVE_BYTES = 500 * 1024 * 1024;
+export const MAX_ARCHIVE_MEMBER_BYTES = 100 * 1024 * 1024;
+export const MAX_ARCHIVE_MEMBER_COUNT = 50_000;

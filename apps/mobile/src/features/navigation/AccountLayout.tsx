@@ -4,6 +4,7 @@ import { SheetHost } from '@/components/sheets/SheetHost';
 import { AccountContext } from '@/features/auth/AccountContext';
 import { ApiProvider } from '@/features/auth/ApiProvider';
 import { useSession } from '@/features/auth/SessionProvider';
+import { ImportProvider } from '@/features/import/ImportProvider';
 import { PlayRecovery } from '@/features/play/PlayRecovery';
 import { SettingsProvider } from '@/features/settings/SettingsProvider';
 import { SyncProvider } from '@/features/sync/SyncProvider';
@@ -24,7 +25,9 @@ export function AccountLayout(): ReactNode {
             <SettingsProvider>
               <SyncProvider>
                 <SheetHost>
-                  <AccountNavigator />
+                  <ImportProvider>
+                    <AccountNavigator />
+                  </ImportProvider>
                   <PlayRecovery />
                 </SheetHost>
               </SyncProvider>
