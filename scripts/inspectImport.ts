@@ -1,61 +1,81 @@
 /** Runs the app's importers on the files named on the command line and prints one JSON object. */
-import { readFileSync } from 'node:fs';
+import { randomUUID } from 'node:crypto';
+import { statSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import { basename, resolve } from 'node:path';
 
 import { getSoundingKey } from '@standlight/core';
-import { createImportResult, type ImportResult, importTextFile } from '@standlight/core/import';
+import { type ImportBatch, type ImportFile, importFiles } from '@standlight/core/import';
+import { openSqlite } from '@standlight/core/import/test/openSqlite';
+import { partition } from 'es-toolkit';
 
-function importPath(path: string): ImportResult {
-  let bytes: Uint8Array;
-  try {
-    // npm runs a script in the repository root, and passes the caller's directory in INIT_CWD.
-    bytes = readFileSync(resolve(process.env.INIT_CWD ?? '', path));
-  } catch (error) {
-    const reason = error instanceof Error ? error.message : String(error);
-    return createImportResult({ errors: [`${basename(path)}: ${reason}`] });
-  }
-  return importTextFile(basename(path), bytes);
+import { readPdfPages } from './readPdfPages';
+
+function openFile(path: string): ImportFile {
+  return { name: basename(path), sizeBytes: statSync(path).size, readBytes: () => readFile(path) };
 }
 
-function describeSongs({ songs }: ImportResult): object[] {
-  return songs.map(({ title, artist, originalKey, transpose, body }) => ({
-    title,
-    artist,
-    originalKey,
-    soundingKey: getSoundingKey(originalKey, { transpose }),
-    body,
-  }));
+async function readBatches(paths: string[]): Promise<ImportBatch[]> {
+  const batches: ImportBatch[] = [];
+  await importFiles(paths.map(openFile), {
+    librarySongs: [],
+    createId: randomUUID,
+    openSqlite,
+    readPdfPages,
+    yieldToEventLoop: () => Promise.resolve(),
+    writeBatch: async (batch) => void batches.push(batch),
+  });
+  return batches;
 }
 
-function describeSetlists({ songs, setlists }: ImportResult): object[] {
-  const songsBySourceId = new Map(songs.map((song) => [song.sourceId, song]));
-  return setlists.map(({ name, date, entries }) => ({
-    name,
-    date,
-    entries: entries.flatMap(({ songSourceId, keyOverride }) => {
-      const song = songsBySourceId.get(songSourceId);
-      if (!song) return [];
-      return {
-        title: song.title,
-        soundingKey: getSoundingKey(song.originalKey, song, keyOverride),
-      };
-    }),
-  }));
+function buildReport(batches: ImportBatch[], missingPaths: string[]): object {
+  const songs = batches.flatMap((batch) => batch.songs);
+  const songById = new Map(songs.map((song) => [song.id, song]));
+  return {
+    songs: songs.map(({ title, artist, originalKey, transpose, body, archivedState }) => ({
+      title,
+      artist,
+      originalKey,
+      soundingKey: getSoundingKey(originalKey, {
+        transpose,
+        transposeBaseKey: archivedState?.preference?.transposeBaseKey,
+      }),
+      body,
+    })),
+    setlists: batches
+      .flatMap((batch) => batch.setlists)
+      .map(({ name, date, entries }) => ({
+        name,
+        date,
+        entries: entries.map(({ songId, keyOverride }) => {
+          const song = songById.get(songId);
+          const soundingKey = getSoundingKey(song?.originalKey ?? null, song, keyOverride);
+          return { title: song?.title, soundingKey };
+        }),
+      })),
+    attachments: batches
+      .flatMap((batch) => batch.attachments)
+      .map(({ fileName, bytes }) => ({ fileName, sizeBytes: bytes.length })),
+    errors: [
+      ...missingPaths.map((path) => `${basename(path)}: There is no such file.`),
+      ...batches
+        .flatMap((batch) => batch.failures)
+        .map(({ sourceName, message }) => `${sourceName}: ${message}`),
+    ],
+  };
 }
 
-const paths = process.argv.slice(2);
+// npm runs a script in the repository root, and passes the caller's directory in INIT_CWD.
+const paths = process.argv.slice(2).map((path) => resolve(process.env.INIT_CWD ?? '', path));
 if (paths.length === 0) {
   console.error('Usage: npm run -s inspect-import -- <file>...');
   process.exit(2);
 }
 
-const results = paths.map(importPath);
-const report = {
-  songs: results.flatMap(describeSongs),
-  setlists: results.flatMap(describeSetlists),
-  attachments: results
-    .flatMap((result) => result.attachments)
-    .map(({ fileName, bytes }) => ({ fileName, sizeBytes: bytes.length })),
-  errors: results.flatMap((result) => result.errors),
-};
-console.log(JSON.stringify(report, null, 2));
+const [filePaths, missingPaths] = partition(
+  paths,
+  (path) => statSync(path, { throwIfNoEntry: false })?.isFile() ?? false,
+);
+void readBatches(filePaths).then((batches) => {
+  console.log(JSON.stringify(buildReport(batches, missingPaths), null, 2));
+});

@@ -34,6 +34,8 @@ export interface ParsedSong {
 }
 
 export interface ParseSongOptions {
+  /** A title that is stored outside the text. No plain line is then read as a title. */
+  title?: string;
   /** Usually from the file name. */
   fallbackTitle?: string;
   overrides?: LineOverrides;
@@ -83,7 +85,7 @@ export function parseSong(text: string, options: ParseSongOptions = {}): ParsedS
   if (!CHORDPRO_HEADER.test(text)) chart.lines = chart.lines.map(convertBracedNote);
 
   const fields = {
-    ...extractNames(chart, options.fallbackTitle ?? ''),
+    ...extractNames(chart, options),
     ...extractKeySettings(chart, options.hasSoundingChords || hasOnSongKey(chart)),
     tempo: extractFirstValue(chart, 'tempo', readTempo),
     timeSig: extractFirstValue(chart, 'time', readTimeSignature) ?? '4/4',
@@ -139,11 +141,15 @@ function extractFirstValue<Value>(
   return value;
 }
 
-function extractNames(chart: Chart, fallbackTitle: string): Pick<ParsedSong, 'title' | 'artist'> {
+function extractNames(
+  chart: Chart,
+  { title, fallbackTitle = '' }: ParseSongOptions,
+): Pick<ParsedSong, 'title' | 'artist'> {
   const readArtist = (text: string): string | null => readName(text, MAX_ARTIST_LENGTH);
   const readTitle = (text: string): string | null => readName(text, MAX_TITLE_LENGTH);
 
-  const declaredTitle = extractFirstValue(chart, 'title', readTitle);
+  const directiveTitle = extractFirstValue(chart, 'title', readTitle);
+  const declaredTitle = title ?? directiveTitle;
   const titleLines = declaredTitle ? null : findTitleLines(chart.lines, fallbackTitle);
   if (titleLines) chart.lines = chart.lines.filter((line) => !titleLines.lines.includes(line));
 

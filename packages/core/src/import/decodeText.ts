@@ -1,4 +1,4 @@
-import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { detect } from 'jschardet';
 
 const ENCODINGS = ['utf-8', 'utf-16', 'windows-1252', 'windows-1250', 'windows-1251'];
@@ -6,5 +6,10 @@ const ENCODINGS = ['utf-8', 'utf-16', 'windows-1252', 'windows-1250', 'windows-1
 /** Decodes a text file in the encoding that its bytes suggest. */
 export function decodeText(bytes: Uint8Array): string {
   const { encoding } = detect(bytes, { detectEncodings: ENCODINGS });
-  return new TextDecoder(encoding ?? undefined).decode(bytes);
+  return legacyHookDecode(bytes, encoding ?? undefined);
+}
+
+/** Decodes a file that only programs write. */
+export function decodeUtf8(bytes: Uint8Array): string {
+  return legacyHookDecode(bytes);
 }

@@ -1,4 +1,8 @@
+export type { BatchAttachment, BatchSetlist, BatchSong, ImportBatch } from './batchBuilder';
 export * from './decodeText';
 export * from './documents';
-export * from './importResult';
-export * from './textFile';
+export { getFileTitle } from './fileNames';
+export * from './importFiles';
+export type * from './importResult';
+export type { LibrarySong } from './songIndex';
+export { UniqueTitles } from './uniqueTitles';

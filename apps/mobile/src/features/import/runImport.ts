@@ -1,0 +1,29 @@
+import { type ImportFile, importFiles, type ImportOptions } from '@standlight/core/import';
+
+import { listLibrarySongs } from '@/db/repositories/importedLibrary';
+import { createImportJob, updateImportJob } from '@/db/repositories/importJobs';
+
+import { BatchWriter, type WriterContext } from './batchWriter';
+import { describeFiles } from './describeImport';
+
+export type ImportContext = WriterContext & Omit<ImportOptions, 'librarySongs' | 'writeBatch'>;
+
+/** Imports `files` into the personal library. Load this module lazily: it has all the importers. */
+export async function runImport(files: ImportFile[], context: ImportContext): Promise<void> {
+  const { database } = context;
+  await database.runTransaction((transaction) =>
+    createImportJob(transaction, describeFiles(files)),
+  );
+
+  const librarySongs = await listLibrarySongs(database);
+  const libraryTitles = librarySongs.map((song) => song.title);
+  const writer = new BatchWriter(context, libraryTitles);
+  await writer.loadFolders();
+
+  const state = await importFiles(files, {
+    ...context,
+    librarySongs,
+    writeBatch: (batch) => writer.writeBatch(batch),
+  });
+  await database.runTransaction((transaction) => updateImportJob(transaction, { state }));
+}

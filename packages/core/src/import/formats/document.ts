@@ -1,0 +1,89 @@
+import { countUtf8Bytes, parseSong } from '../../chart/parseSongs';
+import { readName } from '../../chart/songFields';
+import { MAX_ATTACHMENT_BYTES, MAX_BODY_BYTES, MAX_FILE_NAME_LENGTH } from '../../library/limits';
+import { convertDocxToCharts, convertPagesToCharts, type DocumentChart } from '../documents';
+import { getFileTitle } from '../fileNames';
+import { assertFileSize, describeImportError, ImportError } from '../importError';
+import type {
+  ImportedAttachment,
+  ImportedSong,
+  ImportFailure,
+  ImportPlatform,
+  ImportResult,
+  ImportTask,
+} from '../importResult';
+import type { ZipMember } from '../zip/zipMember';
+
+/** XML is parsed in one step, which a part near the archive's member limit would not survive. */
+const MAX_DOCX_PART_BYTES = 20 * 1024 * 1024;
+const EMPTY_CHART: DocumentChart = { title: '', text: '' };
+
+export function createAttachment(attachment: ImportedAttachment): ImportedAttachment {
+  assertFileSize(attachment.bytes.length, MAX_ATTACHMENT_BYTES);
+  const fileName = readName(attachment.fileName.normalize('NFC'), MAX_FILE_NAME_LENGTH);
+  return { ...attachment, fileName: fileName ?? 'Untitled' };
+}
+
+export function describeLostFile(fileName: string, error: unknown): ImportFailure {
+  const message = `${describeImportError(error)} The song was imported without it.`;
+  return { sourceName: fileName, message };
+}
+
+export function importImage(fileName: string, bytes: Uint8Array): ImportResult {
+  const song = parseChart(fileName, EMPTY_CHART);
+  return {
+    songs: [song],
+    attachments: [createAttachment({ song, kind: 'image', fileName, bytes })],
+  };
+}
+
+/** A scan has no text, and becomes an empty song. A songbook is attached to its first song. */
+export async function importPdf(
+  fileName: string,
+  bytes: Uint8Array,
+  { readPdfPages }: ImportPlatform,
+): Promise<ImportResult> {
+  assertFileSize(bytes.length, MAX_ATTACHMENT_BYTES);
+  const pages = await readPdfPages(bytes).catch(() => {
+    throw new ImportError("This PDF can't be opened. It is damaged or has a password.");
+  });
+  const [firstChart = EMPTY_CHART, ...otherCharts] = convertPagesToCharts(pages);
+  const song = parseChart(fileName, fitsSongBody(firstChart) ? firstChart : EMPTY_CHART);
+  return {
+    songs: [song],
+    attachments: [createAttachment({ song, kind: 'pdf', fileName, bytes })],
+    tasks: otherCharts.map((chart) => createChartTask(fileName, chart)),
+  };
+}
+
+export async function importDocx(fileName: string, members: ZipMember[]): Promise<ImportResult> {
+  const charts = await readDocxCharts(members);
+  return { tasks: charts.map((chart) => createChartTask(fileName, chart)) };
+}
+
+export async function readDocxCharts(members: ZipMember[]): Promise<DocumentChart[]> {
+  const charts = await convertDocxToCharts(async (path) => {
+    const member = members.find((candidate) => candidate.path === path);
+    if (!member) return null;
+    assertFileSize(member.sizeBytes, MAX_DOCX_PART_BYTES);
+    return member.readBytes();
+  });
+  if (charts.length > 0) return charts;
+  throw new ImportError('This Word file has no text. If it is a picture, export it as PDF.');
+}
+
+function fitsSongBody({ text }: DocumentChart): boolean {
+  return countUtf8Bytes(text) <= MAX_BODY_BYTES;
+}
+
+function parseChart(fileName: string, { title, text }: DocumentChart): ImportedSong {
+  return parseSong(text, { fallbackTitle: title || getFileTitle(fileName) });
+}
+
+function createChartTask(fileName: string, chart: DocumentChart): ImportTask {
+  return {
+    name: chart.title || fileName,
+    expectedCounts: { songs: 1 },
+    readResult: () => ({ songs: [parseChart(fileName, chart)] }),
+  };
+}
