@@ -11,6 +11,7 @@ const BODY = `[G]Row [C]on\n[G]A [C]few [D]lanterns\n${'[G]One more mile\n'.repe
 const getWord = (page: Page) =>
   page.getByText('lanterns', { exact: true }).filter({ visible: true });
 const getMark = (page: Page) => page.getByRole('img', { name: 'Red pen mark' });
+const createUpwardPath = (x: number) => range(600, 200, -40).map((y) => ({ x, y }));
 
 async function getCenter(locator: Locator) {
   const { x, y, width, height } = (await locator.boundingBox())!;
@@ -50,10 +51,27 @@ test('keeps a word circled after transposing and resizing', async ({ page }) => 
   await expectCircledWord(page);
 });
 
-test('scrolls with two fingers and draws nothing', async ({ page }) => {
-  const createPath = (x: number) => range(600, 200, -40).map((y) => ({ x, y }));
+test('keeps a word circled in the columns of Play Mode', async ({ page }) => {
+  await circleWord(page);
+  await tapButton(page, 'Done');
 
-  await dragFingers(page, createPath(150), createPath(230));
+  await page.setViewportSize(TABLET_VIEWPORT);
+  await tapButton(page, 'Play');
+  await expect(page.getByTestId('play-title')).toBeVisible();
+
+  await expectCircledWord(page);
+});
+
+test('scrolls with one finger when no tool is selected', async ({ page }) => {
+  await page.getByRole('radio', { name: 'Pen' }).tap();
+
+  await dragFingers(page, createUpwardPath(150));
+
+  await expect(getWord(page)).not.toBeInViewport();
+});
+
+test('scrolls with two fingers and draws nothing', async ({ page }) => {
+  await dragFingers(page, createUpwardPath(150), createUpwardPath(230));
 
   await expect(getWord(page)).not.toBeInViewport();
   await expect(page.getByRole('button', { name: 'Undo' })).toBeDisabled();

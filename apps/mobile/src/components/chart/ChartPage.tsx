@@ -1,17 +1,17 @@
-import type { ChartLayout } from '@standlight/core';
-import { memo, type ReactNode } from 'react';
+import type { ChartLayout, LayoutRow } from '@standlight/core';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { createStyles, useScheme } from '@/theme';
 
 import { ChartRow, type ChordPressHandler } from './ChartRow';
-import { getChartStyles } from './chartStyles';
+import { getChartStyles, UNMIRRORED_STYLE } from './chartStyles';
 import { isInRange, type RenderRange } from './useRenderRange';
 
 interface ChartPageProps {
   layout: ChartLayout;
   pageIndex?: number;
-  /** Rows outside it are not mounted. Defaults to the whole page. */
+  /** Rows far outside it are not mounted. Defaults to the whole page. */
   range?: RenderRange;
   /** Must keep its identity between renders, or each row renders again. */
   onPressChord?: ChordPressHandler;
@@ -27,6 +27,7 @@ export const ChartPage = memo(function ChartPage({
   const styles = useStyles();
   const chartStyles = getChartStyles(layout, useScheme());
   const page = layout.pages[pageIndex];
+  const deferredPage = useDeferredValue(range && page ? page : null, null);
   if (!page) return null;
 
   return (
@@ -40,17 +41,30 @@ export const ChartPage = memo(function ChartPage({
             />
           ),
       )}
-      {page.rows.map(
-        (row, index) =>
-          isInRange(row, range) && (
+      {page.rows.map((currentRow, index) => {
+        const row = selectRow(currentRow, deferredPage?.rows[index], range);
+        return (
+          row && (
             <ChartRow key={index} row={row} chartStyles={chartStyles} onPressChord={onPressChord} />
-          ),
-      )}
+          )
+        );
+      })}
     </View>
   );
 });
 
+/** Rows in view paint first. Those around them mount and update in a deferred render. */
+function selectRow(
+  currentRow: LayoutRow,
+  deferredRow: LayoutRow | undefined,
+  range: RenderRange | undefined,
+): LayoutRow | null {
+  if (!isInRange(currentRow, range)) return null;
+  const isInView = [currentRow, deferredRow].some((row) => row && isInRange(row, range, 0));
+  return isInView ? currentRow : (deferredRow ?? null);
+}
+
 const useStyles = createStyles((colors) => ({
-  page: { overflow: 'hidden' },
+  page: { ...UNMIRRORED_STYLE, overflow: 'hidden' },
   block: { position: 'absolute', backgroundColor: colors.surface },
 }));

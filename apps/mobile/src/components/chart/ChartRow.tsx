@@ -57,11 +57,18 @@ function LyricRowView({ row, chartStyles, onPressChord }: RowProps<LyricRow>): R
   const styles = useStyles();
   const { lineIndex, isRightToLeft } = row;
   const textStyles = isRightToLeft ? chartStyles.rightToLeft : chartStyles.leftToRight;
+  const hasLyric = row.lyricHeight > 0;
+  const rowStyle = isRightToLeft ? styles.reversedRow : styles.row;
   return (
-    <View style={[isRightToLeft ? styles.reversedRow : styles.row, getRowFrame(row)]}>
+    <View style={[rowStyle, hasLyric && styles.bottomAligned, getRowFrame(row)]}>
       {row.segments.map(({ symbol, text }, index) => {
-        const lyric = text !== '' && (
-          <ChartText key={index} text={text} lineIndex={lineIndex} style={textStyles.lyric} />
+        const lyric = (hasLyric || text !== '') && (
+          <ChartText
+            key={index}
+            text={text || ' '}
+            lineIndex={lineIndex}
+            style={textStyles.lyric}
+          />
         );
         if (!symbol) return lyric;
         return (
@@ -110,7 +117,7 @@ function TextRowView({ row }: { row: TextRow }): ReactNode {
     <Text
       allowFontScaling={false}
       style={[
-        styles.textRow,
+        styles.positioned,
         styles[row.kind],
         row.isRightToLeft && styles.rightToLeftText,
         { ...convertTextStyle(row.style), ...getRowFrame(row) },
@@ -124,10 +131,11 @@ function TextRowView({ row }: { row: TextRow }): ReactNode {
 // Rows and segments have only layout styles, so React Native creates no native view for them.
 const useStyles = createStyles((colors) => ({
   positioned: { position: 'absolute' },
-  row: { position: 'absolute', flexDirection: 'row', alignItems: 'flex-end' },
-  reversedRow: { position: 'absolute', flexDirection: 'row-reverse', alignItems: 'flex-end' },
-  segment: { alignSelf: 'flex-start', alignItems: 'flex-start' },
-  reversedSegment: { alignSelf: 'flex-start', alignItems: 'flex-end' },
+  row: { position: 'absolute', flexDirection: 'row' },
+  reversedRow: { position: 'absolute', flexDirection: 'row-reverse' },
+  bottomAligned: { alignItems: 'flex-end' },
+  segment: { alignItems: 'flex-start' },
+  reversedSegment: { alignItems: 'flex-end' },
   barLine: { position: 'absolute', backgroundColor: colors.textTertiary },
   cell: {
     position: 'absolute',
@@ -135,7 +143,6 @@ const useStyles = createStyles((colors) => ({
     color: colors.textSecondary,
   },
   chordCell: { color: colors.accent },
-  textRow: { position: 'absolute', pointerEvents: 'none' },
   label: { color: colors.textTertiary },
   comment: { color: colors.textSecondary },
   tab: { color: colors.textPrimary },

@@ -1,5 +1,5 @@
 import type { ChartFont, ChartLayout, ChartTextStyle } from '@standlight/core';
-import { StyleSheet, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
 import { COLORS_BY_SCHEME, type ColorScheme, fontFamily } from '@/theme';
 
@@ -19,6 +19,9 @@ const FONT_FAMILIES: Record<ChartFont, string> = {
 
 /** Padding that makes a chord a full touch target; negative margins keep it out of the layout. */
 export const CHORD_HIT_SLOP = { vertical: 12, leading: 8, trailing: 26 };
+
+/** Layout decides the direction of each line, so a right-to-left system must not mirror a page. */
+export const UNMIRRORED_STYLE = Platform.select<ViewStyle>({ native: { direction: 'ltr' } });
 
 const stylesCache = new Map<string, ChartStyles>();
 
@@ -44,13 +47,12 @@ function createSegmentStyles(
     [`margin${trailingSide}`]: layout.chordGap - trailing,
   };
   return StyleSheet.create({
-    chord: { ...symbol, color: colors.accent },
-    sign: { ...symbol, color: colors.textSecondary, pointerEvents: 'none' },
+    chord: { ...symbol, color: colors.accent, zIndex: 1 },
+    sign: { ...symbol, color: colors.textSecondary },
     lyric: {
       ...convertTextStyle(layout.lyricStyle),
       color: colors.textPrimary,
       writingDirection: direction,
-      pointerEvents: 'none',
     },
   });
 }

@@ -1,9 +1,9 @@
-import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, or, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
 import type { Reader, Transaction } from '../database';
-import { type EntityFields, updateEntity, upsertEntity } from '../entityWrites';
-import { entryPreferences, setlistEntries, setlists, songPreferences } from '../schema';
+import { type EntityFields, upsertEntity } from '../entityWrites';
+import { entryPreferences, libraries, setlistEntries, setlists, songPreferences } from '../schema';
 
 /** A field that is `null` or absent is not chosen. */
 export type PreferenceFields = Omit<EntityFields<'songPreference'>, 'deletedAt'>;
@@ -13,7 +13,8 @@ export interface ReaderEntry {
   id: string;
   setlistId: string;
   setlistName: string;
-  libraryId: string;
+  /** The setlist is the user's own, or that of a band that they lead. */
+  isEditable: boolean;
   keyOverride: string | null;
   note: string | null;
   /** The reader's capo for this entry, which takes precedence over the one for the song. */
@@ -51,22 +52,24 @@ export async function getReaderState(
 }
 
 function findReaderEntry(
-  { orm }: Reader,
+  { orm, account }: Reader,
   songId: string,
   entryId: string,
 ): Promise<ReaderEntry | undefined> {
+  const isEditable = or(eq(setlists.libraryId, account.libraryId), eq(libraries.role, 'leader'));
   return orm
     .select({
       id: setlistEntries.id,
       setlistId: setlistEntries.setlistId,
       setlistName: setlists.name,
-      libraryId: setlists.libraryId,
+      isEditable: sql`coalesce(${isEditable}, 0)`.mapWith(Boolean),
       keyOverride: setlistEntries.keyOverride,
       note: setlistEntries.note,
       capo: entryPreferences.capo,
     })
     .from(setlistEntries)
     .innerJoin(setlists, eq(setlists.id, setlistEntries.setlistId))
+    .leftJoin(libraries, eq(libraries.id, setlists.libraryId))
     .leftJoin(entryPreferences, eq(entryPreferences.id, setlistEntries.id))
     .where(
       and(
@@ -92,12 +95,4 @@ export function updateEntryCapo(
   capo: number,
 ): Promise<void> {
   return upsertEntity(transaction, 'entryPreference', entryId, { capo });
-}
-
-export function updateKeyOverride(
-  transaction: Transaction,
-  entryId: string,
-  keyOverride: string,
-): Promise<void> {
-  return updateEntity(transaction, 'setlistEntry', entryId, { keyOverride });
 }

@@ -10,6 +10,7 @@ import { memo, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { UNMIRRORED_STYLE } from '@/components/chart/chartStyles';
 import { isInRange, type RenderRange } from '@/components/chart/useRenderRange';
 
 import { STAMP_LABELS } from './inkStyles';
@@ -35,9 +36,16 @@ export const AnnotationOverlay = memo(function AnnotationOverlay({
     () => layoutAnnotations(annotations, layout, pageIndex),
     [annotations, layout, pageIndex],
   );
-  return marks
-    .filter((mark) => isInRange(getMarkBounds(mark, fontSize), range))
-    .map((mark) => <MarkView key={mark.id} mark={mark} fontSize={fontSize} />);
+  if (marks.length === 0) return null;
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+      {marks
+        .filter((mark) => isInRange(getMarkBounds(mark, fontSize), range))
+        .map((mark) => (
+          <MarkView key={mark.id} mark={mark} fontSize={fontSize} />
+        ))}
+    </View>
+  );
 });
 
 function describeMark({ kind, color, stampType }: Mark): string {
@@ -62,5 +70,6 @@ const MarkView = memo(function MarkView(props: { mark: Mark; fontSize: number })
 }, isEqual);
 
 const styles = StyleSheet.create({
-  mark: { position: 'absolute', pointerEvents: 'none' },
+  overlay: { ...UNMIRRORED_STYLE, pointerEvents: 'none' },
+  mark: { position: 'absolute' },
 });

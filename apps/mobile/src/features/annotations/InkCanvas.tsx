@@ -15,9 +15,11 @@ export interface InkCanvasProps {
   opacity: number;
 }
 
+const EMPTY_PATH = 'M0 0';
+
 /** Draws the stroke in progress on the UI thread, without a React render. */
 export default function InkCanvas({ points, scrollY, ...paint }: InkCanvasProps): ReactNode {
-  const path = useDerivedValue(() => buildStrokePath(points.value));
+  const path = useDerivedValue(() => buildStrokePath(points.value) || EMPTY_PATH);
   const transform = useDerivedValue(() => [{ translateY: -scrollY.value }]);
   return (
     <Canvas style={StyleSheet.absoluteFill}>

@@ -1,17 +1,21 @@
 /** @jest-environment @shopify/react-native-skia/jestEnv.js */
 import '@shopify/react-native-skia/jestSetup';
 
+import { randomUUID } from 'node:crypto';
+
 import type { Point } from '@standlight/core';
 import { seedSong } from '@test/fixtures';
 import { pressButton, pressControl, renderApp, restartApp } from '@test/renderApp';
-import { createTestDevice, type TestDevice } from '@test/testDevice';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { editSong } from '@test/syncedDevices';
+import { createTestDevice, syncDevice, type TestDevice } from '@test/testDevice';
+import { act, cleanup, screen, waitFor } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
 import { listAnnotations } from '@/db/repositories/annotations';
-import { findSong, updateSong } from '@/db/repositories/songs';
 import { outbox } from '@/db/schema';
+
+import { FAKE_ACCOUNTS } from '../../../dev/fakeAuth';
 
 const BODY = '[G]Down the river [C]road\n[D]Lanterns glow';
 const REWORDED_BODY = '[G]Up the mountain [C]path\n[D]Lanterns glow';
@@ -67,9 +71,7 @@ async function reopenWithBody(
   { device, songId }: { device: TestDevice; songId: string },
   body: string,
 ) {
-  await device.database.runTransaction(async (transaction) =>
-    updateSong(transaction, (await findSong(transaction, songId))!, { body }),
-  );
+  await editSong(device, songId, { body });
   await restartApp(device, `/songs/${songId}`);
 }
 
@@ -125,6 +127,27 @@ describe('drawing', () => {
     await pressButton('Redo');
     await expectMarkCount(1);
   });
+});
+
+describe('privacy', () => {
+  async function annotateBandSong() {
+    const libraryId = randomUUID();
+    const author = await createTestDevice({ isOnline: true });
+    const { server } = author;
+    const bandmate = await createTestDevice({ server, account: FAKE_ACCOUNTS.member });
+    server.store.setRole(author.account, libraryId, 'leader');
+    server.store.setRole(bandmate.account, libraryId, 'member');
+    const songId = await seedSong(author, { libraryId, body: BODY });
+    const handleRequest = jest.spyOn(server, 'handleRequest');
+
+    await renderApp(author, `/songs/${songId}/annotate`);
+    await screen.findByRole('button', { name: 'Done' });
+    await dragPointer(STROKE);
+    await findMark();
+    await cleanup();
+    await syncDevice(author);
+    return { author, bandmate, songId, handleRequest };
+  }
 
   it('queues nothing for the server', async () => {
     const { device } = await drawMark();
@@ -133,6 +156,27 @@ describe('drawing', () => {
     const changes = await device.database.orm.select().from(outbox);
 
     expect(changes.map((change) => change.entityType)).toEqual(['song']);
+  });
+
+  it('sends the song but no annotation', async () => {
+    const { author, songId, handleRequest } = await annotateBandSong();
+    const [annotation] = await listAnnotations(author.database, songId);
+
+    const requests = JSON.stringify(handleRequest.mock.calls);
+
+    expect(requests).toContain(songId);
+    expect(requests).not.toContain(annotation!.id);
+    expect(requests).not.toContain(annotation!.lineHash);
+  });
+
+  it('shows a bandmate the song without the marks', async () => {
+    const { bandmate, songId } = await annotateBandSong();
+    await syncDevice(bandmate);
+    await restartApp(bandmate, `/songs/${songId}`);
+
+    expect(await screen.findByText('Lanterns glow')).toBeVisible();
+    await expectMarkCount(0);
+    expect(await listAnnotations(bandmate.database, songId)).toEqual([]);
   });
 });
 

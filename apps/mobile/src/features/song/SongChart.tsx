@@ -22,11 +22,17 @@ interface SongChartProps {
   reservedWidth: number;
 }
 
+/** The least that the header, the title and the toolbar take. It limits the first paint. */
+const RESERVED_HEIGHT = 216;
+
 export function SongChart({ reader, reservedWidth }: SongChartProps): ReactNode {
   const { song, display, preference } = reader;
   const { matched, orphaned } = useMatchedAnnotations(song);
   const { fontScale } = useSettings();
-  const { width, height, onLayout } = useMeasuredSize({ width: reservedWidth });
+  const { width, height, onLayout } = useMeasuredSize({
+    width: reservedWidth,
+    height: RESERVED_HEIGHT,
+  });
   const { range, setScrollY } = useRenderRange(height);
   const layout = useContinuousLayout(display.lines, {
     width,

@@ -2,6 +2,7 @@ import { getReaderState, type ReaderState } from '@/db/repositories/preferences'
 import { findSong } from '@/db/repositories/songs';
 import {
   entryPreferences,
+  libraries,
   setlistEntries,
   setlists,
   type Song,
@@ -24,7 +25,7 @@ export function buildReaderStateQuery(
 ): LiveQuery<ReaderState> {
   return {
     queryKey: ['readerState', songId, entryId],
-    tables: [songPreferences, entryPreferences, setlistEntries, setlists],
+    tables: [songPreferences, entryPreferences, setlistEntries, setlists, libraries],
     readData: (reader) => getReaderState(reader, songId, entryId),
   };
 }

@@ -5,6 +5,7 @@ import { fireEvent, screen, userEvent, waitFor, within } from '@testing-library/
 
 import { type Settings, updateSettings } from '@/db/repositories/settings';
 import type { NewSong } from '@/db/repositories/songs';
+import { replaceLibraries } from '@/db/repositories/syncState';
 
 const BODY_IN_G = '[G]Down the river [C]road we [D]go';
 const BODY_IN_A = '[A]Down the river [D]road we [E]go';
@@ -27,8 +28,12 @@ async function openSong(fields: Partial<NewSong> = {}, settings: Partial<Setting
   return { device, url };
 }
 
-async function openEntry(keyOverride: string | null, libraryId?: string) {
+async function openEntry(keyOverride: string | null, role?: 'leader' | 'member') {
   const device = await createTestDevice();
+  const libraryId = role ? 'band-library' : device.account.libraryId;
+  await device.database.runTransaction((transaction) =>
+    replaceLibraries(transaction, [{ id: libraryId, role: role ?? 'owner' }]),
+  );
   const entries = [{ ...SONGS.riverRoad, body: BODY_IN_G, keyOverride }];
   const { songIds, entryIds } = await seedSetlist(device, { libraryId, entries });
   const songUrl = `/songs/${songIds[0]}`;
@@ -74,6 +79,17 @@ describe('key and capo', () => {
     await chooseOption('radio', 'No capo, play in A');
 
     await expectChords('A D E');
+  });
+
+  it('returns to the stored key if the choice cannot be saved', async () => {
+    const { device } = await openSong();
+    await device.database.orm.run(
+      "CREATE TRIGGER refuse_write BEFORE INSERT ON song_preferences BEGIN SELECT RAISE(ABORT, 'I/O error'); END",
+    );
+    await pressButton('Transpose up');
+
+    expect(await screen.findByText(/Couldn't save/)).toBeOnTheScreen();
+    await expectChords('G C D');
   });
 
   it('keeps the choices after a restart', async () => {
@@ -124,8 +140,15 @@ describe('a song opened from a setlist', () => {
     await expectChords('D G A');
   });
 
+  it('lets the leader change the key of a band setlist', async () => {
+    await openEntry('Bb', 'leader');
+    await chooseOption('radio', 'A');
+
+    await expectChords('A D E');
+  });
+
   it('does not let a member change the key of a band setlist', async () => {
-    await openEntry('Bb', 'band-library');
+    await openEntry('Bb', 'member');
     await pressButton('Key Bb, set by the setlist');
 
     expect(await screen.findByRole('radio', { name: 'A' })).toBeDisabled();

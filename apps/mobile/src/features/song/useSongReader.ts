@@ -6,12 +6,11 @@ import {
   type ReaderEntry,
   type ReaderState,
   updateEntryCapo,
-  updateKeyOverride,
   updateSongPreference,
 } from '@/db/repositories/preferences';
+import { updateEntry } from '@/db/repositories/setlistEntries';
 import type { Song } from '@/db/schema';
 import { useOptimisticWrite } from '@/db/useOptimisticWrite';
-import { useAccount } from '@/features/auth/AccountContext';
 import { useSettings } from '@/features/settings/SettingsProvider';
 
 import { resolvePreference, type SongReading } from './songReading';
@@ -42,7 +41,6 @@ export function useSongReader(song: Song, state: ReaderState): SongReader {
       ),
     [body, originalKey, notation, transpose, transposeBaseKey, capo, nashville, keyOverride],
   );
-  const canEditSetlist = useAccount().libraryId === entry?.libraryId;
   const writeOptimistically = useOptimisticWrite<ReaderState>(['readerState', song.id]);
 
   function updatePreference(changes: PreferenceFields): void {
@@ -56,7 +54,7 @@ export function useSongReader(song: Song, state: ReaderState): SongReader {
     if (entry?.keyOverride) {
       void writeOptimistically(
         (cached) => mergeEntry(cached, { id: entry.id, keyOverride: key }),
-        (transaction) => updateKeyOverride(transaction, entry.id, key),
+        (transaction) => updateEntry(transaction, entry.id, { keyOverride: key }),
       );
     } else if (display.originalKey) {
       updatePreference(getTransposePreference(display.originalKey, key));
@@ -74,7 +72,7 @@ export function useSongReader(song: Song, state: ReaderState): SongReader {
     }
   }
 
-  const canChangeKey = display.originalKey !== null && (!keyOverride || canEditSetlist);
+  const canChangeKey = display.originalKey !== null && (!keyOverride || entry.isEditable);
   return { song, entry, preference, display, canChangeKey, setKey, setCapo, updatePreference };
 }
 
