@@ -1,4 +1,5 @@
 import type { Transaction } from '@/db/database';
+import { insertEntity } from '@/db/entityWrites';
 import {
   createSong,
   findSong,
@@ -24,6 +25,14 @@ export function addSong(device: TestDevice, fields: Partial<NewSong> = {}) {
 export function editSong(device: TestDevice, songId: string, edit: SongEdit) {
   return writeOnDevice(device, async (transaction) =>
     updateSong(transaction, (await findSong(transaction, songId))!, edit),
+  );
+}
+
+export function addAttachment(device: TestDevice, songId: string) {
+  const file = { kind: 'pdf', fileName: 'lead.pdf', sizeBytes: 10, createdAt: 1 } as const;
+  const localState = { localPath: 'files/lead', uploadState: 'pending' } as const;
+  return writeOnDevice(device, (transaction) =>
+    insertEntity(transaction, 'attachment', { songId, ...file, ...localState }),
   );
 }
 

@@ -3,14 +3,14 @@ import { pick } from 'es-toolkit';
 
 import type { Transaction } from '@/db/database';
 import { insertEntities } from '@/db/entityWrites';
-import { listPendingChanges } from '@/db/repositories/outbox';
+import { deletePendingChanges, listPendingChanges } from '@/db/repositories/outbox';
 import { createSong, findSong } from '@/db/repositories/songs';
 import {
   deleteSyncedRows,
   listLocalAttachments,
   moveAnnotations,
 } from '@/db/repositories/syncedRows';
-import { saveSyncNotice } from '@/db/repositories/syncNotices';
+import { deleteSyncNotice, saveSyncNotice } from '@/db/repositories/syncNotices';
 import type { Attachment, OutboxChange, Song } from '@/db/schema';
 
 const COPY_TITLE_SUFFIX = ' (my copy)';
@@ -84,9 +84,8 @@ async function moveAttachmentFiles(
     uploadState: 'pending' as const,
   }));
   await insertEntities(transaction, 'attachment', copies);
-  await deleteSyncedRows(
-    transaction,
-    'attachment',
-    attachments.map((attachment) => attachment.id),
-  );
+  const oldIds = attachments.map((attachment) => attachment.id);
+  await deletePendingChanges(transaction, 'attachment', oldIds);
+  await deleteSyncedRows(transaction, 'attachment', oldIds);
+  for (const id of oldIds) await deleteSyncNotice(transaction, id);
 }

@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+
+import type { ApiClient } from '@/api/client';
+import type { Session } from '@/api/types';
+import type { SocketConstructor } from '@/services/networkTypes';
+import { RealtimeClient } from '@/sync/realtimeClient';
+
+import { createFakeSession } from '../../apps/mobile/dev/fakeAuth';
+import { createMemoryNetwork } from '../../apps/mobile/test/memoryServer/memoryNetwork';
+import { MemoryServer } from '../../apps/mobile/test/memoryServer/memoryServer';
+import { createSessionClient } from '../server/apiClient';
+import { startRealServer } from '../server/realServer';
+import { createSession, generateEmail } from '../server/sessions';
+
+export interface ContractUser extends Session {
+  api: ApiClient;
+  realtimeClient: RealtimeClient;
+}
+
+export interface ContractServer {
+  createUser: () => Promise<ContractUser>;
+  stopServer?: () => Promise<void>;
+}
+
+function createRealtimeClient(apiUrl: string, session: Session, WebSocket: SocketConstructor) {
+  const credentials = {
+    getAccessToken: () => session.accessToken,
+    refreshAccessToken: async () => session.accessToken,
+  };
+  return new RealtimeClient({ apiUrl, credentials, WebSocket });
+}
+
+export async function startRealContractServer(): Promise<ContractServer> {
+  const server = await startRealServer();
+  return {
+    createUser: async () => {
+      const session = await createSession(server);
+      return {
+        ...session,
+        api: createSessionClient(server.url, session),
+        realtimeClient: createRealtimeClient(server.url, session, WebSocket),
+      };
+    },
+    stopServer: server.stopServer,
+  };
+}
+
+export async function startMemoryContractServer(): Promise<ContractServer> {
+  const server = new MemoryServer();
+  const { http, network } = createMemoryNetwork(server, true);
+  return {
+    createUser: async () => {
+      const email = generateEmail();
+      const account = { id: randomUUID(), libraryId: randomUUID(), email, displayName: email };
+      server.accounts.push(account);
+      const session = createFakeSession(account);
+      return {
+        ...session,
+        api: createSessionClient(http, session),
+        realtimeClient: createRealtimeClient('https://standlight.test', session, network.WebSocket),
+      };
+    },
+  };
+}
