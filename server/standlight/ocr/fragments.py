@@ -1,57 +1,23 @@
-"""Finds the runs of text on a page.
+"""Copies a run of glyphs out of its page, in the form that Tesseract reads best."""
 
-Tesseract's own layout analysis discards isolated letters, which most chords are, and joins the
-lines of adjacent columns. It is therefore given one run at a time.
-"""
-
-from collections import defaultdict
 from dataclasses import dataclass
-from statistics import median, median_low
+from statistics import median_high, median_low
 
 import numpy as np
 from numpy.typing import NDArray
 from PIL import Image
 from scipy import ndimage
 
-from standlight.ocr.preprocessing import FOREGROUND_THRESHOLD
+from standlight.ocr.glyphs import Glyph, get_bounds
 
-MIN_GLYPH_PIXELS = 3
-MIN_LETTER_PIXELS = 9
 ASCENT_PER_FONT_SIZE = 0.72
 ANTIALIASING_PIXELS = 2
-DIAGONAL_CONNECTIVITY = np.ones((3, 3), bool)
 
-# These are multiples of the page's median glyph height.
-MIN_LETTER_HEIGHT = 0.55
-MAX_LETTER_HEIGHT = 5
-MAX_BODY_LETTER_HEIGHT = 2.4
-MAX_LETTER_WIDTH = 6
-MAX_RULE_WIDTH = 0.3
-MAX_WORD_GAP = 1.8
-MAX_ACCENT_GAP = 0.5
-
-
-@dataclass(frozen=True)
-class Box:
-    left: int
-    top: int
-    right: int
-    bottom: int
-
-    @property
-    def width(self) -> int:
-        return self.right - self.left
-
-    @property
-    def height(self) -> int:
-        return self.bottom - self.top
-
-
-@dataclass(frozen=True)
-class Glyph(Box):
-    """A connected component of the foreground."""
-
-    label: int
+# These are multiples of the height of a capital letter.
+MIN_SUPERSCRIPT_RISE = 0.38
+MIN_SUPERSCRIPT_HEIGHT = 0.45
+MIN_SUPERSCRIPT_WIDTH = 0.33
+MAX_SUPERSCRIPT_GAP = 0.3
 
 
 @dataclass(frozen=True)
@@ -64,92 +30,55 @@ class Fragment:
     font_size: int
 
 
-def find_fragments(page: Image.Image) -> list[Fragment]:
-    """Return the fragments of a prepared page from top to bottom."""
-    pixels = np.asarray(page)
-    labels, _ = ndimage.label(pixels < FOREGROUND_THRESHOLD, DIAGONAL_CONNECTIVITY)
-    components = [
-        Glyph(columns.start, rows.start, columns.stop, rows.stop, label)
-        for label, (rows, columns) in enumerate(ndimage.find_objects(labels), start=1)
-    ]
-    heights = [glyph.height for glyph in components if glyph.height >= MIN_LETTER_PIXELS]
-    if not heights:
-        return []
-    text_height = median(heights)
-    glyphs = [glyph for glyph in components if _is_text(glyph, text_height)]
-    groups = _attach_accents(_group_glyphs(glyphs, page, text_height), text_height)
-    fragments = [_create_fragment(group, pixels, labels) for group in groups]
-    return sorted(fragments, key=lambda fragment: (fragment.baseline, fragment.left))
-
-
-def _is_text(glyph: Glyph, text_height: float) -> bool:
-    """Exclude noise, rules, frames and pictures by their size."""
-    width, height = glyph.width / text_height, glyph.height / text_height
-    if max(glyph.width, glyph.height) < MIN_GLYPH_PIXELS or height > MAX_LETTER_HEIGHT:
-        return False
-    if height > MAX_BODY_LETTER_HEIGHT:
-        return MAX_RULE_WIDTH < width < MAX_LETTER_WIDTH
-    return height >= MIN_LETTER_HEIGHT or width < MAX_LETTER_WIDTH
-
-
-def _group_glyphs(glyphs: list[Glyph], page: Image.Image, text_height: float) -> list[list[Glyph]]:
-    """Widen the middle half of each glyph, so that it touches its neighbors but no other line."""
-    bands = np.zeros((page.height, page.width), bool)
-    margin = round(MAX_WORD_GAP * text_height / 2)
-    for glyph in glyphs:
-        rows = slice(glyph.top + glyph.height // 4, glyph.bottom - glyph.height // 4)
-        bands[rows, max(0, glyph.left - margin) : glyph.right + margin] = True
-    band_labels, _ = ndimage.label(bands)
-
-    groups: defaultdict[int, list[Glyph]] = defaultdict(list)
-    for glyph in glyphs:
-        groups[band_labels[glyph.top + glyph.height // 2, glyph.left]].append(glyph)
-    return list(groups.values())
-
-
-def _attach_accents(groups: list[list[Glyph]], text_height: float) -> list[list[Glyph]]:
-    """Move dots, accents and punctuation to the adjacent group of letters; drop the others."""
-    letter_groups: list[list[Glyph]] = []
-    accents: list[Glyph] = []
-    for group in groups:
-        if any(glyph.height >= MIN_LETTER_HEIGHT * text_height for glyph in group):
-            letter_groups.append(group)
-        else:
-            accents += group
-    if not letter_groups:
-        return []
-
-    boxes = [_get_bounds(group) for group in letter_groups]
-    lefts, tops, rights, bottoms = np.array([(b.left, b.top, b.right, b.bottom) for b in boxes]).T
-    for accent in accents:
-        horizontal_gaps = np.maximum(lefts - accent.right, accent.left - rights)
-        gaps = np.maximum(horizontal_gaps, np.maximum(tops - accent.bottom, accent.top - bottoms))
-        if gaps.min() <= MAX_ACCENT_GAP * text_height:
-            letter_groups[gaps.argmin()].append(accent)
-    return letter_groups
-
-
-def _get_bounds(glyphs: list[Glyph], margin: int = 0) -> Box:
-    return Box(
-        max(0, min(glyph.left for glyph in glyphs) - margin),
-        max(0, min(glyph.top for glyph in glyphs) - margin),
-        max(glyph.right for glyph in glyphs) + margin,
-        max(glyph.bottom for glyph in glyphs) + margin,
-    )
-
-
-def _create_fragment(
+def create_fragment(
     glyphs: list[Glyph], pixels: NDArray[np.uint8], labels: NDArray[np.integer]
 ) -> Fragment:
-    box = _get_bounds(glyphs, ANTIALIASING_PIXELS)
+    box = get_bounds(glyphs, ANTIALIASING_PIXELS)
     region = np.s_[box.top : box.bottom, box.left : box.right]
-    mask = ndimage.binary_dilation(
-        np.isin(labels[region], [glyph.label for glyph in glyphs]), iterations=ANTIALIASING_PIXELS
-    )
-    image = Image.fromarray(np.where(mask, pixels[region], 255).astype(np.uint8))
 
-    max_height = max(glyph.height for glyph in glyphs)
-    letters = [glyph for glyph in glyphs if glyph.height >= max_height / 2]
+    def copy_glyphs(selection: set[Glyph]) -> NDArray[np.uint8]:
+        mask = np.isin(labels[region], [glyph.label for glyph in selection])
+        dilated_mask = ndimage.binary_dilation(mask, iterations=ANTIALIASING_PIXELS)
+        return np.where(dilated_mask, pixels[region], 255).astype(np.uint8)
+
+    baseline, ascent = _measure_line(glyphs)
+    superscripts = _find_superscripts(glyphs, baseline, ascent)
+    image = copy_glyphs(set(glyphs) - superscripts)
+    if superscripts:
+        # Tesseract reads a raised 7 as an apostrophe, so superscripts move down to the baseline.
+        rise = baseline - median_high(glyph.bottom for glyph in superscripts)
+        lowered_image = ndimage.shift(copy_glyphs(superscripts), (rise, 0), order=0, cval=255)
+        image = np.minimum(image, lowered_image)
+    font_size = round(ascent / ASCENT_PER_FONT_SIZE)
+    return Fragment(Image.fromarray(image), box.left, baseline, font_size)
+
+
+def _measure_line(glyphs: list[Glyph]) -> tuple[int, int]:
+    """Return the baseline, and the height above it of the tallest letter."""
+    tallest = max(glyphs, key=lambda glyph: glyph.height)
+    letters = [
+        glyph
+        for glyph in glyphs
+        if glyph.height >= tallest.height / 2
+        and tallest.bottom - glyph.bottom < MIN_SUPERSCRIPT_RISE * tallest.height
+    ]
     baseline = median_low(letter.bottom for letter in letters)
-    ascent = max(min(letter.height, baseline - letter.top) for letter in letters)
-    return Fragment(image, box.left, baseline, round(ascent / ASCENT_PER_FONT_SIZE))
+    return baseline, max(min(letter.height, baseline - letter.top) for letter in letters)
+
+
+def _find_superscripts(glyphs: list[Glyph], baseline: int, ascent: int) -> set[Glyph]:
+    """Find raised glyphs that are larger than quotation marks, and their raised neighbors."""
+    letters = [
+        glyph
+        for glyph in glyphs
+        if baseline - glyph.bottom >= MIN_SUPERSCRIPT_RISE * ascent
+        and glyph.height >= MIN_SUPERSCRIPT_HEIGHT * ascent
+        and glyph.width >= MIN_SUPERSCRIPT_WIDTH * ascent
+    ]
+    return {
+        glyph
+        for letter in letters
+        for glyph in glyphs
+        if baseline - glyph.bottom >= MIN_SUPERSCRIPT_RISE / 2 * ascent
+        and max(glyph.left - letter.right, letter.left - glyph.right) < MAX_SUPERSCRIPT_GAP * ascent
+    }

@@ -3,10 +3,10 @@
 import sys
 from pathlib import Path
 
-from standlight.ocr.fragments import find_fragments
 from standlight.ocr.pages import decode_pages
 from standlight.ocr.preprocessing import prepare_page
 from standlight.ocr.schemas import Recognition, RecognizedPage, RecognizedWord
+from standlight.ocr.segmentation import find_fragments
 from standlight.ocr.tesseract import recognize_fragments
 
 # A multiple of the font size.

@@ -1,8 +1,16 @@
 import pytest
-from PIL import ExifTags, Image, ImageChops, ImageDraw
+from PIL import ExifTags, Image, ImageChops, ImageDraw, ImageFont
 
 from standlight.ocr.recognition import recognize_file
-from tests.ocr.sheets import CHORD_BY_WORD, FONT, LYRIC, draw_sheet, encode_image, encode_scan
+from tests.ocr.sheets import (
+    CHORD_BY_WORD,
+    FONT,
+    LYRIC,
+    MARGIN,
+    draw_sheet,
+    encode_image,
+    encode_scan,
+)
 
 EXPECTED_TEXT = f"G Em D\n{LYRIC}"
 
@@ -73,6 +81,14 @@ def test_reads_a_second_column_whose_lines_are_offset(recognize_content):
     ImageDraw.Draw(sheet).text((850, 325), "That saved a wretch", "black", FONT)
 
     assert recognize_content(encode_image(sheet)).text == f"G Em D\nThat saved a wretch\n{LYRIC}"
+
+
+def test_reads_a_superscript_as_part_of_its_chord(recognize_content):
+    sheet = draw_sheet()
+    position = (MARGIN + FONT.getlength("G"), 296)
+    ImageDraw.Draw(sheet).text(position, "7", "black", ImageFont.load_default(28))
+
+    assert recognize_content(encode_image(sheet)).text == f"G7 Em D\n{LYRIC}"
 
 
 def test_returns_each_page_of_a_scan(recognize_content):

@@ -15,6 +15,8 @@ export interface SpacedText {
 const WORD_START_TOLERANCE = 0.4;
 /** A chord this close to the end of a word follows it. */
 const WORD_END_TOLERANCE = 0.12;
+/** The word `I` is narrower than the error in a chord's position. */
+const MIN_WORD_WIDTH = 0.4;
 const MAX_SPACE_COUNT = 200;
 
 /** Fills the gaps of `line` from `left` on with spaces, exactly if its font is monospaced. */
@@ -56,7 +58,9 @@ function findCharacterIndex({ words, fontSize, text }: TextLine, x: number): num
   let wordIndex = 0;
   for (const word of words) {
     if (x < word.left - WORD_START_TOLERANCE * fontSize) return Math.max(0, wordIndex - 1);
-    if (x < word.right - WORD_END_TOLERANCE * fontSize) return wordIndex + findLetterIndex(word, x);
+    const width = Math.max(word.right - word.left, MIN_WORD_WIDTH * fontSize);
+    if (x < word.left + width - WORD_END_TOLERANCE * fontSize)
+      return wordIndex + findLetterIndex(word, x);
     wordIndex += word.text.length + 1;
   }
   return text.length;

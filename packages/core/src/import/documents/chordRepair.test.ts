@@ -15,6 +15,9 @@ it.each([
   ['Ern', 'Em'],
   ['Fmai7', 'Fmaj7'],
   ['8b', 'Bb'],
+  ['Dmi1', 'Dm11'],
+  ['Cadd99', 'Cadd9'],
+  ['F/7sus', 'F7sus'],
 ])('reads %s as %s', (text, expected) => {
   expect(repairChord(text)).toEqual([expected]);
 });

@@ -10,14 +10,18 @@ const SUBSTITUTIONS: [RegExp, string][] = [
   [/^6(?=[m#/]|sus)/, 'G'],
   [/^8(?=[mb/]|sus)/, 'B'],
   [/^[O0](?=[m/]|sus)/, 'D'],
-  [/£/g, 'E'],
+  [/£|^K(?=[mb7/]|sus)/g, 'E'],
+  [/(?<=[A-G#bmj])1?[il](?=[13])/, '1'],
+  // A digit is sometimes read twice, a 7 also as a slash.
+  [/([2-9])\1|(?<=^[A-G][#b]?)\/(7)/, '$1$2'],
   [/([A-G])[Htf¥i]{1,2}#|([A-G])#[Htf¥#]{1,2}/g, '$1$2#'],
   [/(?<=[A-G#bm\ds])(?:[Iil1!|]\/|\/[Iil1!|]|[Iil!|])(?=[A-G])/g, '/'],
-  [/([ACDFG])(?:H|¥|[ift][fitl]|[ift](?![sm]\p{Ll}|s$))/gu, '$1#'],
+  [/([ACDFG])(?:[HR¥]|[ift][fitl]|[ift](?![sm]\p{Ll}|s$))/gu, '$1#'],
   [/(?<=^[A-G][#b]?)(?:rn|nn)/, 'm'],
   [/ma[i|]?j[i|]?|mai(?=\d)/, 'maj'],
   [/(?<=[A-G#bmj])(?:[T?]7|7[T?]|[T?])(?=$|\/|sus)/, '7'],
   [/(?<=sus)[dA]$/, '4'],
+  [/ada(?=\d)/, 'add'],
   [/(?<=add|maj)[gQ]/, '9'],
 ];
 const ROOT_BOUNDARY = /(?<=[^/(])(?<!add)(?=[A-G])/;

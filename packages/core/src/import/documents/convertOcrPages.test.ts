@@ -29,3 +29,21 @@ it('keeps words apart whose boxes overlap', () => {
   const words = createWords('Row the boat').map((word) => ({ ...word, width: word.width + 8 }));
   expect(convertOcrPagesToChart([createPage(words)]).text).toBe('Row the boat');
 });
+
+it('repairs chords between bar lines', () => {
+  const page = createPage(createWords('| DsusEm|Cc |'));
+  expect(convertOcrPagesToChart([page]).text).toBe('| Dsus Em | C |');
+});
+
+it('drops a stroke of the page edge between a chord and its lyric', () => {
+  const page = createPage(createItem('|', 20, 127), typesetLines(['Row the [G]boat']));
+  expect(listBodyLines(convertOcrPagesToChart([page]))).toEqual(['Row the [G]boat']);
+});
+
+it('joins a slash chord that is reported as several words', () => {
+  const chord = ['D', '/', 'F#'].map((text, index) =>
+    createItem(text, 100 + measureWidth('D/'.slice(0, index)), 120),
+  );
+  const page = createPage(chord, createWords('Row the boat'));
+  expect(listBodyLines(convertOcrPagesToChart([page]))).toEqual(['[D/F#]Row the boat']);
+});
