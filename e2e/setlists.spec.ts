@@ -14,6 +14,14 @@ async function createFourSongSetlist(page: Page) {
   await createSetlist(page, { name: 'Saturday market', titles: TITLES });
 }
 
+async function createOverflowingSetlist(page: Page) {
+  await createFourSongSetlist(page);
+  await addSongsToSetlist(page, TITLES);
+  await addSongsToSetlist(page, TITLES);
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+  await page.reload();
+}
+
 /** Puts a finger on `target`. Playwright's own touchscreen can only tap. */
 async function startTouch(target: Locator) {
   await target.tap({ trial: true });
@@ -69,11 +77,7 @@ test('a song that is dragged to the top is still there after a reload', async ({
 test('a long setlist scrolls by touch, and scrolls itself under a dragged song', async ({
   page,
 }) => {
-  await createFourSongSetlist(page);
-  await addSongsToSetlist(page, TITLES);
-  await addSongsToSetlist(page, TITLES);
-  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
-  await page.reload();
+  await createOverflowingSetlist(page);
 
   const touch = await startTouch(page.getByTestId('entry-row').nth(3));
   await touch.moveToY(100);
@@ -83,6 +87,25 @@ test('a long setlist scrolls by touch, and scrolls itself under a dragged song',
 
   const expectedTitles = ['Shenandoah', ...TITLES, ...TITLES, ...TITLES.slice(0, 3)];
   await expect(page.getByTestId('entry-title')).toHaveText(expectedTitles);
+});
+
+test('a drag in a scrolled setlist moves the song only as far as the finger', async ({ page }) => {
+  await createOverflowingSetlist(page);
+  const handle = page.getByTestId('drag-handle').nth(4);
+  await handle.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  const targetY = await getRowY(page, 6);
+
+  const touch = await startTouch(handle);
+  await touch.moveToY(targetY - 10);
+  await expect.poll(async () => (await getRowY(page, 5)) < (await getRowY(page, 4))).toBe(true);
+  await touch.endTouch();
+
+  const swappedTitles = ['Amazing Grace', 'River Road', 'Wayfaring Stranger', 'Shenandoah'];
+  await expect(page.getByTestId('entry-title')).toHaveText([
+    ...TITLES,
+    ...swappedTitles,
+    ...TITLES,
+  ]);
 });
 
 test('a date stays on its day west of Greenwich', async ({ openDevice, session }) => {

@@ -2,6 +2,7 @@ import { useId, useLayoutEffect } from 'react';
 
 import { useRequiredContext } from '@/useRequiredContext';
 
+import { hideToast, useToastStore } from '../toast/toastStore';
 import { type SheetProps, SheetStoreContext } from './sheetStore';
 
 /**
@@ -13,5 +14,9 @@ export function Sheet(props: SheetProps): null {
   const id = useId();
   useLayoutEffect(() => store.getState().showSheet(id, props), [store, id, props]);
   useLayoutEffect(() => () => store.getState().closeSheet(id), [store, id]);
+  // An earlier toast would cover the sheet's controls, with its Undo under the user's finger.
+  useLayoutEffect(() => {
+    if (!useToastStore.getState().toast?.isError) hideToast();
+  }, []);
   return null;
 }

@@ -164,6 +164,16 @@ describe('an entry', () => {
     await expectTitles(SEEDED_TITLES);
   });
 
+  it('opens its menu clear of an earlier Undo', async () => {
+    await openSetlist();
+    await chooseEntryOption('Amazing Grace', 'Remove from setlist');
+    await findButton('Undo');
+
+    await pressButton('Options for River Road');
+
+    expect(screen.queryByText('Undo', { includeHiddenElements: true })).toBeNull();
+  });
+
   it('takes a key of its own', async () => {
     await openSetlist();
 
