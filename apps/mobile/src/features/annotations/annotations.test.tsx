@@ -134,7 +134,7 @@ describe('privacy', () => {
     const libraryId = randomUUID();
     const author = await createTestDevice({ isOnline: true });
     const { server } = author;
-    const bandmate = await createTestDevice({ server, account: FAKE_ACCOUNTS.member });
+    const bandmate = await createTestDevice({ server, account: FAKE_ACCOUNTS.singer });
     server.store.setRole(author.account, libraryId, 'leader');
     server.store.setRole(bandmate.account, libraryId, 'member');
     const songId = await seedSong(author, { libraryId, body: BODY });
