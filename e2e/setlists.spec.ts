@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { SMALL_PHONE_VIEWPORT } from './support/browser';
-import { expect, tapButton, test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import { addSongsToSetlist, createSetlist } from './support/setlists';
 import { createSong } from './support/songs';
 
@@ -57,7 +57,8 @@ async function dragLastRowToTop(page: Page) {
 
 /** Reads queue behind writes, so a chart appears only after the pending reorder is stored. */
 async function reloadAfterSave(page: Page) {
-  await tapButton(page, /^1\. /);
+  // Chromium takes the first tap after a fast release for the end of a fling, and sends no click.
+  await page.getByTestId('entry-row').first().click();
   await expect(page.getByTestId('chart-page')).toBeVisible();
   await page.goBack();
   await page.reload();
