@@ -1,5 +1,5 @@
 import { findChordRanges } from '../chart';
-import { MAX_ARCHIVE_BYTES } from '../library/limits';
+import { MAX_ARCHIVE_BYTES, MAX_ARCHIVE_MEMBER_BYTES } from '../library/limits';
 import { decodeText } from './decodeText';
 import { decodePlainText, detectFormat, hasZipExtension } from './detectFormat';
 import { importChartText } from './formats/chartText';
@@ -38,7 +38,10 @@ function createNestedTask(file: ImportFile, context: FileContext): ImportTask {
 /** The content decides the format. The extension only explains a file that fits no format. */
 async function importFile(file: ImportFile, context: FileContext): Promise<ImportResult> {
   const { name } = file;
-  assertFileSize(file.sizeBytes, MAX_ARCHIVE_BYTES);
+  assertFileSize(
+    file.sizeBytes,
+    context.zipDepth > 0 ? MAX_ARCHIVE_MEMBER_BYTES : MAX_ARCHIVE_BYTES,
+  );
   const bytes = await file.readBytes();
   if (bytes.length === 0) throw new ImportError('This file is empty.');
 

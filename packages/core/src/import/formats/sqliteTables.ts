@@ -48,7 +48,8 @@ async function readRows(
   let lastRowId = 0;
   let failureCount = 0;
   while (failureCount < MAX_CONSECUTIVE_FAILURES) {
-    const range = `rowid > ${lastRowId} ORDER BY rowid LIMIT ${isDamaged ? 1 : PAGE_ROW_COUNT}`;
+    // `rowid > lastRowId` would start on the page of that row, which can be the damaged one.
+    const range = `rowid >= ${lastRowId + 1} ORDER BY rowid LIMIT ${isDamaged ? 1 : PAGE_ROW_COUNT}`;
     try {
       const page = await database.queryRows(
         `SELECT *, rowid AS row_id FROM "${tableName}" WHERE ${range}`,

@@ -1,0 +1,2 @@
+export * from './createLibraryArchive';
+export type { LibrarySnapshot, SnapshotAttachment, SnapshotSong } from './snapshot';
