@@ -102,6 +102,8 @@ async function openMigratedConnection(
   try {
     // A browser pays per page that it reads or writes. The size applies only to a new file.
     await connection.executeScript('PRAGMA page_size = 32768');
+    // In KiB. With the default of 2 MB, a bulk edit evicts and rewrites the same pages many times.
+    await connection.executeScript('PRAGMA cache_size = -32768');
     await connection.executeScript('PRAGMA journal_mode = WAL');
     await applyMigrations(connection);
     return connection;
