@@ -6,8 +6,11 @@ from contextlib import asynccontextmanager
 from fastapi import APIRouter, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
+from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES
 
+from standlight.account.router import router as account_router
 from standlight.auth.router import router as auth_router
+from standlight.bands.router import router as bands_router
 from standlight.body_limit import BodyTooLargeError, add_body_limit
 from standlight.config import Settings
 from standlight.database import create_database_engine, create_session_factory
@@ -17,6 +20,7 @@ from standlight.errors import (
     add_error_handlers,
     declare_errors,
 )
+from standlight.files.router import router as files_router
 from standlight.ocr.router import router as ocr_router
 from standlight.rate_limit import create_rate_limit_strategy
 from standlight.realtime.hub import open_connection_hub
@@ -26,11 +30,15 @@ from standlight.sync.router import router as sync_router
 
 # Higher levels take several times as long and save little.
 GZIP_LEVEL = 4
+COMPRESSED_MEDIA_TYPES = (*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/pdf")
 
 ROUTERS: list[APIRouter] = [
     auth_router,
+    account_router,
     sync_router,
+    bands_router,
     realtime_router,
+    files_router,
     ocr_router,
 ]
 
@@ -70,7 +78,9 @@ def create_app(settings: Settings) -> FastAPI:
     app = create_api()
     app.state.settings = settings
     add_body_limit(app)
-    app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    app.add_middleware(
+        GZipMiddleware, compresslevel=GZIP_LEVEL, exclude_content_types=COMPRESSED_MEDIA_TYPES
+    )
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,

@@ -4,8 +4,10 @@ import pytest
 from fastapi.routing import iter_route_contexts
 
 from standlight.main import create_api
+from standlight.sync.entity_types import ENTITY_TYPE_BY_NAME
 from tests.support.sync import (
     build_change,
+    create_band_library,
     create_entity_of_each_type,
     pull_page,
     update_entity,
@@ -39,7 +41,9 @@ async def pull_library(stranger, _ids):
 
 
 async def delete_each_entity(stranger, ids):
-    changes = [build_change(stranger, name, ids[name], {"deletedAt": 1}) for name in ids]
+    changes = [
+        build_change(stranger, name, ids[name], {"deletedAt": 1}) for name in ENTITY_TYPE_BY_NAME
+    ]
     return await stranger.client.post("/sync", json={"changes": changes})
 
 
@@ -47,11 +51,68 @@ async def read_revisions(stranger, ids):
     return await stranger.client.get(f"/songs/{ids['song']}/revisions")
 
 
+async def upload_attachment(stranger, ids):
+    return await stranger.client.put(f"/files/{ids['attachment']}", content=b"%PDF-1.7\r\n")
+
+
+async def download_attachment(stranger, ids):
+    return await stranger.client.get(f"/files/{ids['attachment']}")
+
+
+def build_band_case(route):
+    """Return the case of a band route. Each route ignores the body fields of the others."""
+
+    async def send_request(stranger, ids):
+        values = {
+            "band_id": ids["band"],
+            "user_id": ids["userSettings"],
+            "song_id": ids["song"],
+            "setlist_id": ids["setlist"],
+        }
+        method, path = route.format(**values).split()
+        body = values | {"song_ids": [ids["song"]], "name": "Mine", "code": "AAAAAAAA"}
+        return await stranger.client.request(method, path, json=body)
+
+    return send_request, 404
+
+
+async def create_band(stranger, _ids):
+    return await stranger.client.post("/bands", json={"name": "Mine"})
+
+
+async def rename_account(stranger, _ids):
+    return await stranger.client.patch("/account", json={"displayName": "Renamed"})
+
+
+async def delete_account(stranger, _ids):
+    return await stranger.client.delete("/account")
+
+
+BAND_ROUTES = [
+    "PATCH /bands/{band_id}",
+    "DELETE /bands/{band_id}",
+    "POST /bands/{band_id}/invite-code",
+    "PUT /bands/{band_id}/leader",
+    "DELETE /bands/{band_id}/members/{user_id}",
+    "POST /bands/{band_id}/songs",
+    "DELETE /bands/{band_id}/songs/{song_id}",
+    "POST /bands/{band_id}/setlists",
+    "DELETE /bands/{band_id}/setlists/{setlist_id}",
+    "POST /invites/preview",
+    "POST /invites/accept",
+]
+
 # By route: a stranger's request for the entities `ids` of another user, and its expected status.
 STRANGER_REQUESTS = {
     "GET /sync": (pull_library, 200),
     "POST /sync": (delete_each_entity, 200),
     "GET /songs/{song_id}/revisions": (read_revisions, 404),
+    "PATCH /account": (rename_account, 200),
+    "DELETE /account": (delete_account, 204),
+    "POST /bands": (create_band, 201),
+    **{route: build_band_case(route) for route in BAND_ROUTES},
+    "PUT /files/{attachment_id}": (upload_attachment, 404),
+    "GET /files/{attachment_id}": (download_attachment, 404),
 }
 
 
@@ -73,16 +134,18 @@ async def test_a_request_without_a_token_is_refused(client, route):
 
 
 @pytest.mark.parametrize("route", STRANGER_REQUESTS)
-async def test_a_stranger_reads_and_changes_nothing(create_user, route):
+async def test_a_stranger_reads_and_changes_nothing(session, create_user, route):
     owner, stranger = await create_user("owner"), await create_user("stranger")
     ids = await create_entity_of_each_type(owner)
+    ids["band"] = await create_band_library(session, owner)
     for body in (f"First {PRIVATE_TEXT}", f"Second {PRIVATE_TEXT}"):
         await update_entity(owner, "song", ids["song"], {"body": body})
-    cursor = (await pull_page(owner))["cursor"]
+    expected_page = await pull_page(owner)
     send_request, expected_status = STRANGER_REQUESTS[route]
 
     response = await send_request(stranger, ids)
 
     assert response.status_code == expected_status
     assert not any(text in response.text for text in (PRIVATE_TEXT, owner.library_id, owner.email))
-    assert (await pull_page(owner))["cursor"] == cursor
+    page = await pull_page(owner)
+    assert (page["cursor"], page["bands"]) == (expected_page["cursor"], expected_page["bands"])

@@ -70,6 +70,7 @@ describe.each([
       createdBy: user.account.id,
       bodyUpdatedAt: CREATION_TIME,
       overwrittenChangeId: null,
+      sourceSongId: null,
     });
   });
 

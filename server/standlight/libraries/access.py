@@ -8,7 +8,7 @@ from sqlalchemy import select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from standlight.auth.models import User
-from standlight.libraries.models import Membership, Role
+from standlight.libraries.models import BandRole, Membership, Role
 
 
 @dataclass(frozen=True)
@@ -22,6 +22,10 @@ class LibraryAccess:
     @property
     def library_ids(self) -> list[UUID]:
         return list(self.role_by_library_id)
+
+    @property
+    def band_ids(self) -> list[UUID]:
+        return [item for item in self.library_ids if item != self.personal_library_id]
 
     def can_read(self, library_id: UUID) -> bool:
         return library_id in self.role_by_library_id
@@ -42,3 +46,11 @@ async def list_reader_ids(session: AsyncSession, library_ids: Collection[UUID]) 
     owner_ids = select(User.id).where(User.library_id.in_(library_ids))
     member_ids = select(Membership.user_id).where(Membership.library_id.in_(library_ids))
     return list(await session.scalars(union(owner_ids, member_ids)))
+
+
+async def get_member_roles(session: AsyncSession, band_id: UUID) -> dict[UUID, BandRole]:
+    """Return the roles by user id, which are empty if the band does not exist."""
+    memberships = await session.execute(
+        select(Membership.user_id, Membership.role).where(Membership.library_id == band_id)
+    )
+    return {membership.user_id: membership.role for membership in memberships}

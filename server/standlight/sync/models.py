@@ -82,6 +82,8 @@ class Song(Entity):
     tags: Mapped[list[str]] = mapped_column(ARRAY(Text))
     created_at: Mapped[Int64]
     created_by: Mapped[AuthorId]
+    # The song that the server copied this one from. A device that loses it moves its annotations.
+    source_song_id: Mapped[UUID | None]
     # As the device stamped it, without clamping, so that it equals the base of the next edit.
     body_updated_at: Mapped[Int64] = mapped_column(default=0)
     body_author_id: Mapped[AuthorId]

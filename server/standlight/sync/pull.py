@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, and_, func, literal, or_, select, union_al
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from standlight.auth.models import User
+from standlight.bands.queries import list_band_records
 from standlight.libraries.access import LibraryAccess, resolve_access
 from standlight.libraries.models import Library
 from standlight.sync.cursor import VersionByLibraryId, decode_cursor, encode_cursor
@@ -48,6 +49,7 @@ async def pull_changes(session: AsyncSession, user: User, cursor: str | None) ->
             LibraryRole(id=library_id, role=role)
             for library_id, role in access.role_by_library_id.items()
         ],
+        bands=await list_band_records(session, access),
         cursor=encode_cursor(page.end_versions),
         remaining_count=page.remaining_count,
         server_time=await get_server_time(session),

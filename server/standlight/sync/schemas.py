@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import Field, computed_field
 
+from standlight.bands.schemas import BandRecord
 from standlight.libraries.models import Role
 from standlight.schemas import Schema
 from standlight.sync import fields
@@ -29,6 +30,7 @@ class FolderRecord(fields.FolderFields, EntityRecord):
 
 class SongRecord(fields.SongFields, EntityRecord):
     created_by: UUID | None
+    source_song_id: UUID | None
     body_updated_at: int
     overwritten_change_id: UUID | None
 
@@ -128,6 +130,7 @@ class PullResponse(Schema):
     records: RecordSet
     removals: list[RemovalRecord]
     libraries: list[LibraryRole]
+    bands: list[BandRecord]
     cursor: str
     remaining_count: int = Field(description="Records and removals on the following pages.")
     server_time: int

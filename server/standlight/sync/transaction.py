@@ -53,10 +53,13 @@ class LibraryTransaction:
             moved_row.library_id = library_id
             self.write_fields(moved_row, {"folder_id": None} if isinstance(moved_row, Song) else {})
 
-    async def commit_and_notify(self, publisher: MessagePublisher) -> None:
+    async def commit_and_notify(
+        self, publisher: MessagePublisher, user_ids: Collection[UUID] = ()
+    ) -> None:
+        """Commit, and tell the readers of the changed libraries, and `user_ids`, to pull."""
         reader_ids = await list_reader_ids(self.session, self._changed_library_ids)
         await self.session.commit()
-        await publisher.publish_message(reader_ids, LibraryChangedMessage())
+        await publisher.publish_message({*reader_ids, *user_ids}, LibraryChangedMessage())
 
     async def _list_children(self, row: Entity) -> list[Entity]:
         children: list[Entity] = []

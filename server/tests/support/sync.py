@@ -3,7 +3,8 @@
 import time
 from uuid import UUID, uuid4
 
-from standlight.libraries.models import Library, Membership
+from standlight.auth.models import User
+from standlight.bands.service import insert_band
 
 DAY_MS = 86_400_000
 
@@ -96,11 +97,7 @@ async def list_revisions(user, song_id):
 
 
 async def create_band_library(session, leader, *members):
-    library = Library(owner_type="band", owner_id=uuid4())
-    session.add(library)
-    await session.flush()
-    for user in (leader, *members):
-        role = "leader" if user is leader else "member"
-        session.add(Membership(library_id=library.id, user_id=UUID(user.id), role=role))
+    users = [await session.get_one(User, UUID(user.id)) for user in (leader, *members)]
+    band = await insert_band(session, "Tuesday Trio", users[0], users[1:])
     await session.commit()
-    return str(library.id)
+    return str(band.id)

@@ -7,6 +7,7 @@ import { deletePendingChanges, listPendingChanges } from '@/db/repositories/outb
 import { createSong, findSong } from '@/db/repositories/songs';
 import {
   deleteSyncedRows,
+  listCopiesOfLostSongs,
   listLocalAttachments,
   moveAnnotations,
 } from '@/db/repositories/syncedRows';
@@ -56,6 +57,13 @@ export async function copyUnsentSongs(transaction: Transaction, songIds: string[
     const copyId = await createPersonalCopy(transaction, song);
     const songAttachments = attachments.filter((attachment) => attachment.songId === songId);
     await moveAttachmentFiles(transaction, songAttachments, copyId);
+    await moveAnnotations(transaction, songId, copyId);
+  }
+}
+
+/** Annotations never reach the server, so the device moves them to the server's copy of a song. */
+export async function moveAnnotationsToCopies(transaction: Transaction): Promise<void> {
+  for (const { songId, copyId } of await listCopiesOfLostSongs(transaction)) {
     await moveAnnotations(transaction, songId, copyId);
   }
 }

@@ -3,8 +3,10 @@ import { clamp, isEqual, sumBy } from 'es-toolkit';
 import { ApiError } from '@/api/errors';
 import type { Schemas } from '@/api/types';
 import type { Transaction } from '@/db/database';
+import { replaceBands } from '@/db/repositories/bands';
 import { getSyncState, saveSyncState } from '@/db/repositories/syncState';
 
+import { moveAnnotationsToCopies } from './personalCopy';
 import { applyRecords } from './records';
 import { applyLibraries, applyRemovals } from './removals';
 import { ENTITY_TYPES, SYNC_REQUEST_TIMEOUT_MS, type SyncContext } from './syncContext';
@@ -58,6 +60,8 @@ async function applyPage(transaction: Transaction, page: Page): Promise<void> {
   await applyRecords(transaction, page.records);
   await applyRemovals(transaction, page.removals);
   await applyLibraries(transaction, page);
+  await replaceBands(transaction, page.bands);
+  if (page.remainingCount === 0) await moveAnnotationsToCopies(transaction);
 }
 
 async function fetchPage(context: SyncContext, since: string | null): Promise<Page> {

@@ -34,6 +34,7 @@ export function pullChanges(
     records: buildRecordSet(page.filter((row) => 'record' in row)),
     removals,
     libraries,
+    bands: store.listBands(account),
     cursor: JSON.stringify(nextVersions),
     remainingCount: newRows.length - page.length,
     serverTime: Date.now(),

@@ -15,6 +15,7 @@ const READ_ONLY_FIELDS = [
   'createdBy',
   'bodyUpdatedAt',
   'overwrittenChangeId',
+  'sourceSongId',
   'remotePath',
 ];
 

@@ -14,7 +14,10 @@ export interface StoredEntity {
 }
 
 type StoredRemoval = Omit<Schemas['RemovalRecord'], 'currentLibraryId'> & { version: number };
-type Membership = Schemas['LibraryRole'] & { accountId: string };
+type Membership = { id: string; role: Schemas['BandRecord']['role']; account: Account };
+
+const DEFAULT_BAND_FIELDS = { name: 'Tuesday Trio', inviteCode: 'K7QM2XWD' };
+const JOIN_TIME = '2026-01-01T00:00:00Z';
 
 /** The in-memory server's data. One version counter serves all libraries. */
 export class SyncStore {
@@ -22,6 +25,7 @@ export class SyncStore {
   readonly removals: StoredRemoval[] = [];
   readonly codeByChangeId = new Map<string, Schemas['ChangeResult']['code']>();
   private memberships: Membership[] = [];
+  private readonly bandFieldsById = new Map<string, Partial<typeof DEFAULT_BAND_FIELDS>>();
   private version = 0;
 
   constructor(private readonly onChange: () => void) {}
@@ -29,17 +33,51 @@ export class SyncStore {
   /** Adds `account` to a band's library, or removes it if `role` is `null`. */
   setRole(account: Account, libraryId: string, role: 'leader' | 'member' | null) {
     this.memberships = this.memberships.filter(
-      ({ id, accountId }) => id !== libraryId || accountId !== account.id,
+      (membership) => membership.id !== libraryId || membership.account.id !== account.id,
     );
-    if (role) this.memberships.push({ id: libraryId, role, accountId: account.id });
+    if (role) this.memberships.push({ id: libraryId, role, account });
     this.onChange();
   }
 
   listLibraries(account: Account): Schemas['LibraryRole'][] {
     const bandLibraries = this.memberships
-      .filter(({ accountId }) => accountId === account.id)
+      .filter((membership) => membership.account.id === account.id)
       .map(({ id, role }) => ({ id, role }));
     return [{ id: account.libraryId, role: 'owner' }, ...bandLibraries];
+  }
+
+  updateBand(bandId: string, fields: Partial<typeof DEFAULT_BAND_FIELDS>) {
+    this.bandFieldsById.set(bandId, { ...this.bandFieldsById.get(bandId), ...fields });
+    this.onChange();
+  }
+
+  listBands(account: Account): Schemas['BandRecord'][] {
+    return this.memberships
+      .filter((membership) => membership.account.id === account.id)
+      .map(({ id, role }) => {
+        const { name, inviteCode } = { ...DEFAULT_BAND_FIELDS, ...this.bandFieldsById.get(id) };
+        const members = this.listMembers(id);
+        const leaderId = members.find((member) => member.role === 'leader')?.userId ?? '';
+        return {
+          id,
+          name,
+          role,
+          leaderId,
+          members,
+          inviteCode: role === 'leader' ? inviteCode : null,
+        };
+      });
+  }
+
+  private listMembers(bandId: string): Schemas['BandMember'][] {
+    return this.memberships
+      .filter(({ id }) => id === bandId)
+      .map(({ account, role }) => ({
+        userId: account.id,
+        displayName: account.displayName,
+        role,
+        joinedAt: JOIN_TIME,
+      }));
   }
 
   findRole(account: Account, libraryId: string) {

@@ -1,11 +1,29 @@
 /** Sync's access to the entity tables. Its writes mirror the server, so they bypass the outbox. */
-import { and, eq, getTableColumns, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  inArray,
+  isNotNull,
+  isNull,
+  ne,
+  notInArray,
+  sql,
+} from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
+import { alias } from 'drizzle-orm/sqlite-core';
 import { chunk } from 'es-toolkit';
 
 import type { Reader, Transaction } from '../database';
 import { getTable, MAX_ROWS_PER_STATEMENT } from '../entityWrites';
-import { annotations, type Attachment, attachments, type Entity, type EntityType } from '../schema';
+import {
+  annotations,
+  type Attachment,
+  attachments,
+  type Entity,
+  type EntityType,
+  songs,
+} from '../schema';
 
 export interface SyncedRow extends Record<string, unknown> {
   id: string;
@@ -81,6 +99,25 @@ export function listLocalAttachments({ orm }: Reader, songIds: string[]): Promis
     .select()
     .from(attachments)
     .where(and(inArray(songId, songIds), isNotNull(localPath), isNull(deletedAt)));
+}
+
+/**
+ * Pairs each annotated song that the device no longer has with its copies that have no annotations.
+ * A copy in the personal library comes first.
+ */
+export function listCopiesOfLostSongs({
+  orm,
+  account,
+}: Reader): Promise<{ songId: string; copyId: string }[]> {
+  const copies = alias(songs, 'copies');
+  const annotatedIds = orm.select({ id: annotations.songId }).from(annotations);
+  return orm
+    .selectDistinct({ songId: annotations.songId, copyId: copies.id })
+    .from(annotations)
+    .innerJoin(copies, eq(copies.sourceSongId, annotations.songId))
+    .leftJoin(songs, eq(songs.id, annotations.songId))
+    .where(and(isNull(songs.id), notInArray(copies.id, annotatedIds)))
+    .orderBy(ne(copies.libraryId, account.libraryId));
 }
 
 export async function moveAnnotations(

@@ -27,8 +27,10 @@ export const songs = sqliteTable(
     scrollSecondsPerScreen: integer(),
     folderId: text(),
     tags: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
-    /** `null` once the creator's account is deleted. */
+    /** `null` once the creator has left the song's band. */
     createdBy: text(),
+    /** The song that the server copied this one from. */
+    sourceSongId: text(),
     createdAt: integer().notNull(),
     /** The timestamp of `body`, which an edit sends as its base. */
     bodyUpdatedAt: integer().notNull().default(0),
@@ -47,6 +49,9 @@ export const songs = sqliteTable(
     index('songs_by_artist').on(table.deletedAt, table.sortArtist, table.sortTitle),
     index('songs_by_creation').on(table.deletedAt, sql`created_at desc`, table.sortTitle),
     index('songs_by_update').on(table.deletedAt, sql`updated_at desc`, table.sortTitle),
+    index('songs_by_source')
+      .on(table.sourceSongId)
+      .where(sql`source_song_id is not null`),
   ],
 );
 

@@ -1,4 +1,5 @@
 export * from './annotations';
+export * from './bands';
 export * from './deviceValues';
 export * from './entities';
 export * from './imports';
