@@ -20,7 +20,8 @@ export function listPlayItems(setlist: SetlistWithEntries | null): PlayItem[] {
     note: entry.note,
     readerState: {
       preference: songPreference ?? {},
-      entry: { ...entry, setlistName: setlist.name, capo: entryCapo },
+      // Only the current song's key can be changed, and its own query supplies `isEditable`.
+      entry: { ...entry, setlistName: setlist.name, capo: entryCapo, isEditable: false },
     },
   }));
 }
