@@ -1,5 +1,7 @@
 import type { PositionedPage } from '@standlight/core/import';
 
+import { PdfError } from '@/services/pdf/pdfTypes';
+
 /** Reads a PDF's words in Node, with the code that the app runs in its web view. */
 export async function readPdfPages(bytes: Uint8Array): Promise<PositionedPage[]> {
   const { getDocument } = await import('pdfjs-dist/legacy/build/pdf.mjs');
@@ -8,6 +10,10 @@ export async function readPdfPages(bytes: Uint8Array): Promise<PositionedPage[]>
   const task = getDocument({ data: new Uint8Array(bytes), verbosity: 0 });
   try {
     return await readPdfWords(await task.promise);
+  } catch (error) {
+    throw new PdfError(
+      error instanceof Error && error.name === 'PasswordException' ? 'password' : 'damaged',
+    );
   } finally {
     await task.destroy();
   }

@@ -1,9 +1,10 @@
 import { trimEnd } from 'es-toolkit';
 
+import { type AttachmentKind, detectAttachmentKind } from '../attachments';
 import { decodeText } from './decodeText';
 import { ImportError } from './importError';
 
-export type FileFormat = 'zip' | 'pdf' | 'image' | 'text';
+export type FileFormat = AttachmentKind | 'zip' | 'text';
 
 export const SPREADSHEET_MESSAGE =
   'Spreadsheets are read as CSV. Save this one as CSV and import that.';
@@ -13,11 +14,7 @@ export const AUDIO_MESSAGE =
 const SAMPLE_LENGTH = 1024;
 const MAX_CONTROL_RATIO = 0.05;
 
-const FORMAT_BY_SIGNATURE: [RegExp, FileFormat][] = [
-  [/^PK\p{Cc}{2}/u, 'zip'],
-  [/^[^]{0,20}%PDF-/, 'pdf'],
-  [/^(?:\xff\xd8\xff|\x89PNG|RIFF[^]{4}WEBP)/, 'image'],
-];
+const ZIP_SIGNATURE = /^PK\p{Cc}{2}/u;
 
 const MESSAGE_BY_SIGNATURE: [RegExp, string][] = [
   [
@@ -52,7 +49,7 @@ export function detectFormat(bytes: Uint8Array): FileFormat {
   const header = String.fromCharCode(...bytes.subarray(0, 32));
   const message = MESSAGE_BY_SIGNATURE.find(([signature]) => signature.test(header))?.[1];
   if (message) throw new ImportError(message);
-  return FORMAT_BY_SIGNATURE.find(([signature]) => signature.test(header))?.[1] ?? 'text';
+  return ZIP_SIGNATURE.test(header) ? 'zip' : (detectAttachmentKind(bytes) ?? 'text');
 }
 
 export function hasZipExtension(fileName: string): boolean {

@@ -1,3 +1,4 @@
+import { needsImageConversion } from '../attachments';
 import { findChordRanges } from '../chart';
 import { MAX_ARCHIVE_BYTES, MAX_ARCHIVE_MEMBER_BYTES } from '../library/limits';
 import { decodeText } from './decodeText';
@@ -20,6 +21,7 @@ import { openZip } from './zip/openZip';
 
 const MAX_ZIP_DEPTH = 3;
 const MAX_TEXT_BYTES = 20 * 1024 * 1024;
+const MAX_LINE_COUNT = 500_000;
 const CHORD_SAMPLE_BYTES = 4096;
 
 export function createFileTask(file: ImportFile, platform: ImportPlatform): ImportTask {
@@ -44,6 +46,9 @@ async function importFile(file: ImportFile, context: FileContext): Promise<Impor
   );
   const bytes = await file.readBytes();
   if (bytes.length === 0) throw new ImportError('This file is empty.');
+
+  const jpegBytes = needsImageConversion(bytes) && (await file.convertToJpeg?.().catch(() => null));
+  if (jpegBytes) return importImage(name.replace(/(\.[a-z]{3,4})?$/i, '.jpg'), jpegBytes);
 
   const format = detectFormat(bytes);
   if (format === 'pdf') return importPdf(name, bytes, context);
@@ -76,6 +81,10 @@ function importText(fileName: string, bytes: Uint8Array, context: FileContext): 
   const text = decodePlainText(bytes);
   if (isJson(text)) return importJson(fileName, text, context);
 
+  if (text.split(/\r\n?|\n/, MAX_LINE_COUNT + 1).length > MAX_LINE_COUNT) {
+    const limit = MAX_LINE_COUNT.toLocaleString('en-US');
+    throw new ImportError(`This file has more than ${limit} lines. Split it into smaller files.`);
+  }
   const table = parseTable(fileName, text);
   if (table) return importSpreadsheet(fileName, table);
   if (/\.[ct]sv$/i.test(fileName) && !hasChords(bytes)) {

@@ -1,10 +1,18 @@
 import { describe, expect, it, vi } from 'vitest';
 
 import { importFiles, type ImportProgress } from './importFiles';
+import type { ImportFile } from './importResult';
 import { CHART, createLargeBackup, createZip, PDF_CONTENT } from './test/backups';
 import { readFiles } from './test/readFiles';
 
 const ACCENTED_BODY = '[G]Blå sjö och gröna [C]ängar där vi går på [D]vägen hem';
+
+async function readBatch(file: ImportFile) {
+  const writeBatch = vi.fn();
+  const platform = { openSqlite: vi.fn(), readPdfPages: vi.fn(), yieldToEventLoop: vi.fn() };
+  await importFiles([file], { ...platform, librarySongs: [], createId: () => 'id', writeBatch });
+  return writeBatch.mock.lastCall?.[0];
+}
 
 describe('chart files', () => {
   it.each([
@@ -61,12 +69,33 @@ describe('documents', () => {
     });
   });
 
+  it('converts a HEIC photo to JPEG', async () => {
+    const convertToJpeg = async () => Uint8Array.of(0xff, 0xd8, 0xff);
+    const readBytes = async () => Buffer.from('\0\0\0 ftypheic');
+    const batch = await readBatch({ name: 'a.HEIC', sizeBytes: 12, readBytes, convertToJpeg });
+    expect(batch.attachments).toMatchObject([{ fileName: 'a.jpg', bytes: await convertToJpeg() }]);
+  });
+
   it('reports a PDF that does not open', async () => {
-    const readPdfPages = () => Promise.reject(new Error('No password given'));
+    const readPdfPages = () => Promise.reject({ reason: 'password' });
     expect(await readFiles({ 'a.pdf': PDF_CONTENT }, { readPdfPages })).toMatchObject({
       songs: [],
-      errors: [expect.stringContaining('damaged or has a password')],
+      errors: [expect.stringContaining('has a password')],
     });
+  });
+
+  it('attaches a PDF although the reader fails to load', async () => {
+    const readPdfPages = () => Promise.reject(new Error('Failed to fetch'));
+    expect(await readFiles({ 'a.pdf': PDF_CONTENT }, { readPdfPages })).toMatchObject({
+      attachments: [{ fileName: 'a.pdf' }],
+      errors: [expect.stringContaining('Convert to chart')],
+    });
+  });
+
+  it('reports a Word file that has lost its text as one failure', async () => {
+    const docx = await createZip({ '[Content_Types].xml': '<a/>', 'word/styles.xml': '<a/>' });
+    const { errors } = await readFiles({ 'a.docx': docx });
+    expect(errors).toEqual([expect.stringContaining('a.docx: This document is damaged')]);
   });
 
   it('reads a Word file', async () => {
@@ -98,6 +127,11 @@ describe('files that are not read', () => {
     });
   });
 
+  it('refuses text of more than 500,000 lines', async () => {
+    const { errors } = await readFiles({ 'a.txt': '\n'.repeat(500_001) });
+    expect(errors).toEqual([expect.stringContaining('more than 500,000 lines')]);
+  });
+
   it('asks for a workbook as CSV', async () => {
     const { errors } = await readFiles({
       'gig.xlsx': await createZip({ 'xl/workbook.xml': '<a/>' }),
@@ -106,16 +140,10 @@ describe('files that are not read', () => {
   });
 
   it('refuses a file over 500 MB without reading it', async () => {
-    const [readBytes, writeBatch] = [vi.fn(), vi.fn()];
-    const platform = { openSqlite: vi.fn(), readPdfPages: vi.fn(), yieldToEventLoop: vi.fn() };
-    await importFiles([{ name: 'a.zip', sizeBytes: 600 * 1024 * 1024, readBytes }], {
-      ...platform,
-      librarySongs: [],
-      createId: vi.fn(),
-      writeBatch,
-    });
+    const readBytes = vi.fn();
+    const batch = await readBatch({ name: 'a.zip', sizeBytes: 600 * 1024 * 1024, readBytes });
     expect(readBytes).not.toHaveBeenCalled();
-    expect(writeBatch.mock.lastCall?.[0].failures).toEqual([
+    expect(batch.failures).toEqual([
       { sourceName: 'a.zip', message: 'This file is 600 MB and the limit is 500 MB.' },
     ]);
   });

@@ -1,3 +1,4 @@
+import type { AttachmentKind } from '../attachments';
 import type { ParsedSong } from '../chart';
 import type { Key } from '../chords';
 import type { ArchivedSettings, ArchivedSongState } from '../export/archive/manifest';
@@ -7,6 +8,8 @@ export interface ImportFile {
   name: string;
   sizeBytes: number;
   readBytes: () => Promise<Uint8Array>;
+  /** Absent for a file that the platform cannot open, such as a zip member. */
+  convertToJpeg?: () => Promise<Uint8Array>;
 }
 
 export interface SqliteDatabase {
@@ -20,6 +23,7 @@ export type OpenSqlite = (bytes: Uint8Array) => Promise<SqliteDatabase>;
 /** What the importers need from the platform. */
 export interface ImportPlatform {
   openSqlite: OpenSqlite;
+  /** If the file is at fault, the error's `reason` is `damaged` or `password`. */
   readPdfPages: (bytes: Uint8Array) => Promise<PositionedPage[]>;
   /** Awaited after each short step of work. */
   yieldToEventLoop: () => Promise<void>;
@@ -57,7 +61,7 @@ export interface ImportedSetlist {
 
 export interface ImportedAttachment {
   song: ImportedSong;
-  kind: 'pdf' | 'image';
+  kind: AttachmentKind;
   fileName: string;
   bytes: Uint8Array;
   /** Whether the user reads this file in place of the chart. */

@@ -13,12 +13,15 @@ const PICKER_ERROR_MESSAGE =
   "Couldn't open those files. Download them to this device and try again.";
 
 export function ChooseFilesButton(): ReactNode {
-  const { filePicker } = useServices();
+  const { filePicker, photos } = useServices();
   const startImport = useImportState((state) => state.startImport);
   const { mutate: pickFiles, isPending } = useMutation({
     mutationFn: () => filePicker.pickFiles(),
     onSuccess: (files) => {
-      if (files.length > 0) void startImport(files);
+      if (files.length === 0) return;
+      void startImport(
+        files.map((file) => ({ ...file, convertToJpeg: () => photos.convertToJpeg(file.uri) })),
+      );
     },
     onError: () => showToast({ message: PICKER_ERROR_MESSAGE, isError: true }),
   });

@@ -13,7 +13,9 @@ const ImportStoreContext = createContext<ImportStore | null>(null);
 export function ImportProvider({ children }: PropsWithChildren): ReactNode {
   const database = useDatabase();
   const services = useServices();
-  const [store] = useState(() => createImportStore({ ...services, database }));
+  const [store] = useState(() =>
+    createImportStore({ ...services, database, readPdfPages: services.pdf.readWords }),
+  );
   useEffect(() => store.getState().stopImport, [store]);
   return <ImportStoreContext value={store}>{children}</ImportStoreContext>;
 }

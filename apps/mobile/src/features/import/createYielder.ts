@@ -4,11 +4,11 @@ import { delay } from 'es-toolkit';
 const TIME_SLICE_MS = 40;
 
 /** Returns a function that lets touches and rendering run once a time slice is used up. */
-export function createYielder(onYield: () => void): () => Promise<void> {
+export function createYielder(onYield?: () => void): () => Promise<void> {
   let sliceStartTime = performance.now();
   return async () => {
     if (performance.now() - sliceStartTime < TIME_SLICE_MS) return;
-    onYield();
+    onYield?.();
     await delay(0);
     sliceStartTime = performance.now();
   };

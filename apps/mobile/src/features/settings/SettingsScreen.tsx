@@ -8,6 +8,7 @@ import { Text } from '@/components/Text';
 import { TitleHeader } from '@/components/TitleHeader';
 import { SyncStatusSection } from '@/features/sync/SyncStatusSection';
 
+import { DataSection } from './DataSection';
 import { ReadingSection } from './ReadingSection';
 import { StageSection } from './StageSection';
 
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactNode {
         <SyncStatusSection />
         <ReadingSection />
         <StageSection />
+        <DataSection />
         <Text variant="metadata" color="textTertiary" style={styles.version}>
           Standlight {Constants.expoConfig?.version}
         </Text>

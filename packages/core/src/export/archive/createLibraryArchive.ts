@@ -4,6 +4,7 @@ import JSZip from 'jszip';
 import { createDirective } from '../../chart';
 import { formatKey } from '../../chords';
 import { UniqueTitles } from '../../import/uniqueTitles';
+import { sanitizeFileName } from '../../library/fileName';
 import { MAX_ARCHIVE_BYTES } from '../../library/limits';
 import {
   type ArchivedAttachment,
@@ -123,14 +124,4 @@ function formatHeaderLines(song: SnapshotSong): string[] {
   return fields
     .filter(([, value]) => value)
     .map(([name, value]) => createDirective(name, String(value).replace(/\s+/g, ' ')).text);
-}
-
-const MAX_NAME_CODE_POINTS = 60;
-
-/** Returns a name that is valid on each common file system, with its accents. */
-function sanitizeFileName(name: string): string {
-  const [, stem = '', extension = ''] = /^([^]*?)(\.[a-z\d]{2,4})?$/i.exec(name) ?? [];
-  const words = stem.normalize('NFC').replace(/[\p{Cc}\s<>:"/\\|?*]+/gu, ' ');
-  const shortStem = [...words].slice(0, MAX_NAME_CODE_POINTS).join('');
-  return (shortStem.replace(/^[. ]+|[. ]+$/g, '') || 'Untitled') + extension;
 }

@@ -1,6 +1,9 @@
+import { attemptAsync } from 'es-toolkit';
+import { z } from 'zod';
+
+import { normalizeFileName } from '../../attachments';
 import { countUtf8Bytes, parseSong } from '../../chart/parseSongs';
-import { readName } from '../../chart/songFields';
-import { MAX_ATTACHMENT_BYTES, MAX_BODY_BYTES, MAX_FILE_NAME_LENGTH } from '../../library/limits';
+import { MAX_ATTACHMENT_BYTES, MAX_BODY_BYTES } from '../../library/limits';
 import { convertDocxToCharts, convertPagesToCharts, type DocumentChart } from '../documents';
 import { getFileTitle } from '../fileNames';
 import { assertFileSize, describeImportError, ImportError } from '../importError';
@@ -17,11 +20,17 @@ import type { ZipMember } from '../zip/zipMember';
 /** XML is parsed in one step, which a part near the archive's member limit would not survive. */
 const MAX_DOCX_PART_BYTES = 20 * 1024 * 1024;
 const EMPTY_CHART: DocumentChart = { title: '', text: '' };
+const UNREAD_PDF_MESSAGE =
+  "The PDF is attached, but its text couldn't be read. Use Convert to chart to try again.";
+const PDF_MESSAGE_BY_REASON = {
+  damaged: 'This PDF is damaged. Export or download it again.',
+  password: 'This PDF has a password. Save a copy without one and import that.',
+};
+const pdfErrorSchema = z.object({ reason: z.enum(['damaged', 'password']) });
 
 export function createAttachment(attachment: ImportedAttachment): ImportedAttachment {
   assertFileSize(attachment.bytes.length, MAX_ATTACHMENT_BYTES);
-  const fileName = readName(attachment.fileName.normalize('NFC'), MAX_FILE_NAME_LENGTH);
-  return { ...attachment, fileName: fileName ?? 'Untitled' };
+  return { ...attachment, fileName: normalizeFileName(attachment.fileName) };
 }
 
 export function describeLostFile(fileName: string, error: unknown): ImportFailure {
@@ -44,14 +53,16 @@ export async function importPdf(
   { readPdfPages }: ImportPlatform,
 ): Promise<ImportResult> {
   assertFileSize(bytes.length, MAX_ATTACHMENT_BYTES);
-  const pages = await readPdfPages(bytes).catch(() => {
-    throw new ImportError("This PDF can't be opened. It is damaged or has a password.");
-  });
-  const [firstChart = EMPTY_CHART, ...otherCharts] = convertPagesToCharts(pages);
+  const [error, pages] = await attemptAsync(() => readPdfPages(bytes));
+  const reason = pdfErrorSchema.safeParse(error).data?.reason;
+  if (reason) throw new ImportError(PDF_MESSAGE_BY_REASON[reason]);
+
+  const [firstChart = EMPTY_CHART, ...otherCharts] = convertPagesToCharts(pages ?? []);
   const song = parseChart(fileName, fitsSongBody(firstChart) ? firstChart : EMPTY_CHART);
   return {
     songs: [song],
     attachments: [createAttachment({ song, kind: 'pdf', fileName, bytes })],
+    failures: pages ? [] : [{ sourceName: fileName, message: UNREAD_PDF_MESSAGE }],
     tasks: otherCharts.map((chart) => createChartTask(fileName, chart)),
   };
 }

@@ -17,6 +17,7 @@ const SONG = {
   key: 'G',
   content: `River Road\rThe Lamplighters\rKey: [G]\r\r${CHART}`,
 };
+const PAGE_SIZE = 4096;
 /** Noon on 6 March 2027 in the time zone of the test. */
 const UNIX_TIME = new Date(2027, 2, 6, 12).getTime() / 1000;
 
@@ -115,10 +116,24 @@ describe('the OnSong database', () => {
     expect((await readDatabase(bytes)).titles).toEqual(['River Road']);
   });
 
+  it('reads a song whose row is lost from its file', async () => {
+    const Song = [...'AB'].map((title) => ({
+      title,
+      filepath: `${title}.onsong`,
+      content: CHART.repeat(40),
+    }));
+    const bytes = (await createSqliteFile({ Song })).fill(0, -PAGE_SIZE);
+    const backup = await createZip({
+      'OnSong.sqlite3': bytes,
+      'A.onsong': CHART,
+      'B.onsong': CHART,
+    });
+    expect((await readFiles({ 'a.backup': backup })).titles).toEqual(['A', 'B']);
+  });
+
   it('loses only the songs on a damaged page', async () => {
-    const pageSize = 4096;
     const Song = [...'ABCDEFGH'].map((title) => ({ ID: title, title, content: CHART.repeat(40) }));
-    const bytes = (await createSqliteFile({ Song })).fill(0, 4 * pageSize, 5 * pageSize);
+    const bytes = (await createSqliteFile({ Song })).fill(0, 4 * PAGE_SIZE, 5 * PAGE_SIZE);
     expect(await readDatabase(bytes)).toMatchObject({
       titles: [...'ABDEFGH'],
       errors: [expect.stringContaining('a.backup: This file is damaged')],

@@ -90,6 +90,7 @@ const TABLE_NAMES = [
   'OSBookSong',
 ];
 const ATTACHMENT_EXTENSION = /\.(?:pdf|jpe?g|png)$/i;
+const INTERNAL_FILE = /^OnSong\.|\.inverted\.pdf$/;
 /** OnSong is newer than this Unix time, so a smaller value counts from Apple's epoch of 2001. */
 const MIN_UNIX_TIME = 1_200_000_000;
 const APPLE_EPOCH_UNIX_TIME = 978_307_200;
@@ -98,6 +99,7 @@ export async function importOnSongBackup(
   databaseFile: ZipMember,
   members: ZipMember[],
   context: FileContext,
+  createMemberTask: (member: ZipMember) => ImportTask,
 ): Promise<ImportResult> {
   const { bytes, damageMessage } = await databaseFile.readAvailableBytes();
   // SQLite refuses a file that is cut short, but reads the intact pages of one of full length.
@@ -114,11 +116,20 @@ export async function importOnSongBackup(
   const songById: SongById = new Map();
   const songTasks = listSongTasks(listRows, songById, members, context);
   if (songTasks.length === 0) throw new ImportError(damageMessage ?? 'It has no songs.');
-  const failure = { sourceName: databaseFile.name, message: PARTIAL_FILE_MESSAGE };
+  const tasks = [...songTasks, ...listSetTasks(listRows, songById)];
+  if (!isDamaged && !damageMessage) return { tasks };
   return {
-    tasks: [...songTasks, ...listSetTasks(listRows, songById)],
-    failures: isDamaged || damageMessage ? [failure] : [],
+    tasks: [...tasks, ...listUnlistedFiles(listRows, members).map(createMemberTask)],
+    failures: [{ sourceName: databaseFile.name, message: PARTIAL_FILE_MESSAGE }],
   };
+}
+
+/** OnSong keeps a file for most songs, which stands in for a row that was lost. */
+function listUnlistedFiles(listRows: ListRows, members: ZipMember[]): ZipMember[] {
+  const findFile = createFileFinder(members);
+  const paths = listRows(songSchema, 'Song').flatMap((row) => [row.filename, row.filepath]);
+  const listedMembers = new Set(paths.map((path) => findFile(path).member));
+  return members.filter((member) => !listedMembers.has(member) && !INTERNAL_FILE.test(member.name));
 }
 
 function listSongTasks(

@@ -102,6 +102,14 @@ describe('a spreadsheet', () => {
     },
   );
 
+  it("ignores case and punctuation in a setlist's name", async () => {
+    expect(await readEntries('Setlist,Title\nFriday,One\nFRIDAY.,Two')).toHaveLength(2);
+  });
+
+  it('makes one setlist of songs that each have their own date', async () => {
+    expect(await readEntries('Title,Date\nOne,2027-01-01\nTwo,2027-02-02')).toHaveLength(2);
+  });
+
   it('does not guess an ambiguous date', async () => {
     expect(await readFiles({ 'a.csv': 'Title,Date\nOne,01/02/2027' })).toMatchObject({
       setlists: [{ date: null }],

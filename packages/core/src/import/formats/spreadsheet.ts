@@ -1,8 +1,9 @@
 import { parse as parseDate } from 'date-fns';
-import { sortBy, uniq } from 'es-toolkit';
+import { omit, sortBy, uniq } from 'es-toolkit';
 
 import { parseCapo } from '../../chart/metadata';
 import { parseKey } from '../../chords';
+import { normalizeSearchText } from '../../library/searchText';
 import { getFileTitle } from '../fileNames';
 import { ImportError } from '../importError';
 import type { ImportedEntry, ImportedSong, ImportResult, ImportTask } from '../importResult';
@@ -74,8 +75,7 @@ function createSongTask(row: TableRow): ImportTask {
 }
 
 function listSetlistTasks(fileName: string, rows: TableRow[]): ImportTask[] {
-  const groups = groupRecords(fillDownSetlists(rows), (row) => `${row.setlist}\n${row.date}`);
-  return [...groups.values()].map((groupRows) => {
+  return groupSetlistRows(rows).map((groupRows) => {
     const name = groupRows[0]?.setlist || getFileTitle(fileName);
     return {
       name,
@@ -84,6 +84,16 @@ function listSetlistTasks(fileName: string, rows: TableRow[]): ImportTask[] {
       readResult: () => readSetlist(name, groupRows),
     };
   });
+}
+
+function groupSetlistRows(rows: TableRow[]): TableRow[][] {
+  const groups = groupRecords(fillDownSetlists(rows), ({ setlist, date }) =>
+    normalizeSearchText(`${setlist} ${date}`.normalize('NFKC')),
+  );
+  // Dates that most rows do not share describe the songs, such as when each was learned.
+  const hasSongDates =
+    groups.size > Math.max(1, rows.length / 2) && !rows.some((row) => row.setlist);
+  return hasSongDates ? [rows.map((row) => omit(row, ['date']))] : [...groups.values()];
 }
 
 /** People often write a setlist's name and date in its first row only. */

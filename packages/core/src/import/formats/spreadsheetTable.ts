@@ -46,6 +46,7 @@ interface Header {
 const COLUMN_NAMES = Object.keys(HEADINGS_BY_COLUMN) as ColumnName[];
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_LINE_INDEX = 20;
+const MAX_HEADER_LENGTH = 5000;
 const MAX_QUOTE_REPAIRS = 20;
 
 /** Reads delimited text that has a title column. Returns null for any other text. */
@@ -84,6 +85,7 @@ function findHeader(lines: string[], minColumnCount: number): Header | undefined
 }
 
 function readHeader(line: string, lineIndex: number, delimiter: string): Header | null {
+  if (line.length > MAX_HEADER_LENGTH) return null;
   const [cells = []] = Papa.parse<string[]>(line, { delimiter, newline: '\n' }).data;
   const headings = cells.map(normalizeHeading);
   if (findColumnIndex(headings, 'title') === undefined) return null;

@@ -17,6 +17,7 @@ type ImportBackup = (
   indexMember: ZipMember,
   members: ZipMember[],
   context: FileContext,
+  createMemberTask: (member: ZipMember) => ImportTask,
 ) => Promise<ImportResult>;
 
 const MAX_FOLDER_DEPTH = 8;
@@ -32,6 +33,7 @@ const IMPORTER_BY_INDEX_NAME = new Map<string, ImportBackup>([
 const MESSAGE_BY_MEMBER_PATH = new Map([
   ['xl/workbook.xml', SPREADSHEET_MESSAGE],
   ['ppt/presentation.xml', "PowerPoint files can't be read. Export this one as PDF."],
+  ['[Content_Types].xml', 'This document is damaged. Save or download it again.'],
   ['META-INF/manifest.xml', "OpenDocument files can't be read. Save this one as .docx or CSV."],
   ['Index/Document.iwa', "Pages and Numbers files can't be read. Export this one as Word or CSV."],
 ]);
@@ -43,10 +45,10 @@ export async function importZipMembers(
   context: FileContext,
   createMemberTask: (member: ZipMember) => ImportTask,
 ): Promise<ImportResult> {
-  for (const { path } of members) {
-    if (path === DOCX_DOCUMENT_PATH) return importDocx(fileName, members);
-    const message = MESSAGE_BY_MEMBER_PATH.get(path);
-    if (message) throw new ImportError(message);
+  const paths = new Set(members.map((member) => member.path));
+  if (paths.has(DOCX_DOCUMENT_PATH)) return importDocx(fileName, members);
+  for (const [path, message] of MESSAGE_BY_MEMBER_PATH) {
+    if (paths.has(path)) throw new ImportError(message);
   }
   for (const [indexName, importBackup] of IMPORTER_BY_INDEX_NAME) {
     const indexMember = members.find(({ name }) => name.toLowerCase() === indexName);
@@ -54,7 +56,12 @@ export async function importZipMembers(
     const otherMembers = members.filter((member) => member !== indexMember);
     try {
       // Failures name the file that the user chose, not its internal member.
-      return await importBackup({ ...indexMember, name: fileName }, otherMembers, context);
+      return await importBackup(
+        { ...indexMember, name: fileName },
+        otherMembers,
+        context,
+        createMemberTask,
+      );
     } catch (error) {
       if (error instanceof NewerArchiveError) throw error;
       const message = `The song list in this backup is unusable. ${describeImportError(error)}`;

@@ -1,12 +1,13 @@
 import { partition, sumBy } from 'es-toolkit';
 import JSZip from 'jszip';
 
+import { formatFileSize } from '../../attachments';
 import {
   MAX_ARCHIVE_BYTES,
   MAX_ARCHIVE_MEMBER_BYTES,
   MAX_ARCHIVE_MEMBER_COUNT,
 } from '../../library/limits';
-import { formatMegabytes, ImportError } from '../importError';
+import { ImportError } from '../importError';
 import type { FileContext, ImportFailure } from '../importResult';
 import { rebuildDirectory } from './rebuildDirectory';
 import { createZipMember, type ZipMember } from './zipMember';
@@ -75,7 +76,7 @@ function addUsage(usage: FileContext['zipUsage'], entryCount: number, members: Z
     sizeBytes > MAX_ARCHIVE_MEMBER_BYTES ? 0 : sizeBytes,
   );
   if (usage.inflatedBytes > MAX_ARCHIVE_BYTES) {
-    const limit = formatMegabytes(MAX_ARCHIVE_BYTES);
+    const limit = formatFileSize(MAX_ARCHIVE_BYTES);
     throw new ImportError(`This zip unpacks to more than ${limit}. Split it into smaller zips.`);
   }
 }
