@@ -26,6 +26,8 @@ from standlight.rate_limit import create_rate_limit_strategy
 from standlight.realtime.hub import open_connection_hub
 from standlight.realtime.router import router as realtime_router
 from standlight.redis import create_redis
+from standlight.share.page import add_share_page
+from standlight.share.router import router as share_router
 from standlight.sync.router import router as sync_router
 
 # Higher levels take several times as long and save little.
@@ -40,6 +42,7 @@ ROUTERS: list[APIRouter] = [
     realtime_router,
     files_router,
     ocr_router,
+    share_router,
 ]
 
 
@@ -88,6 +91,7 @@ def create_app(settings: Settings) -> FastAPI:
         allow_headers=["*"],
         expose_headers=["Retry-After"],
     )
+    add_share_page(app, settings.web_directory)
     if settings.web_directory:
         app.frontend("/", directory=settings.web_directory, fallback="index.html")
     return app

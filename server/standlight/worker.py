@@ -10,6 +10,7 @@ from arq import Worker, cron, func
 from standlight.auth.jobs import MAX_DELIVERY_ATTEMPTS, send_challenge_mail
 from standlight.config import Settings, SmtpSettings, load_settings
 from standlight.database import create_database_engine, create_session_factory
+from standlight.files.jobs import sweep_orphaned_files
 from standlight.job_context import JobResources
 from standlight.mail.mailer import Mailer, SmtpMailer
 from standlight.ocr.jobs import open_ocr_worker
@@ -33,6 +34,7 @@ async def open_worker(
         ],
         cron_jobs=[
             cron(purge_trash, hour=3, minute=0, timeout=PURGE_TIMEOUT_SECONDS),
+            cron(sweep_orphaned_files, hour=4, minute=0, timeout=PURGE_TIMEOUT_SECONDS),
         ],
         redis_pool=redis,
         queue_name=redis.default_queue_name,

@@ -25,6 +25,7 @@ PUBLIC_ROUTES = {
     "POST /auth/password/reset",
     "POST /auth/refresh",
     "POST /auth/sign-out",
+    "POST /shared-content",
 }
 
 # These need an access token, and neither read nor write stored data.
@@ -88,6 +89,19 @@ async def delete_account(stranger, _ids):
     return await stranger.client.delete("/account")
 
 
+async def list_share_links(stranger, _ids):
+    return await stranger.client.get("/share-links")
+
+
+async def create_share_link(stranger, ids):
+    target = {"targetType": "song", "targetId": ids["song"]}
+    return await stranger.client.post("/share-links", json=target)
+
+
+async def revoke_share_link(stranger, ids):
+    return await stranger.client.delete(f"/share-links/{ids['shareLink']}")
+
+
 BAND_ROUTES = [
     "PATCH /bands/{band_id}",
     "DELETE /bands/{band_id}",
@@ -107,6 +121,9 @@ STRANGER_REQUESTS = {
     "GET /sync": (pull_library, 200),
     "POST /sync": (delete_each_entity, 200),
     "GET /songs/{song_id}/revisions": (read_revisions, 404),
+    "GET /share-links": (list_share_links, 200),
+    "POST /share-links": (create_share_link, 404),
+    "DELETE /share-links/{link_id}": (revoke_share_link, 404),
     "PATCH /account": (rename_account, 200),
     "DELETE /account": (delete_account, 204),
     "POST /bands": (create_band, 201),
@@ -138,6 +155,8 @@ async def test_a_stranger_reads_and_changes_nothing(session, create_user, route)
     owner, stranger = await create_user("owner"), await create_user("stranger")
     ids = await create_entity_of_each_type(owner)
     ids["band"] = await create_band_library(session, owner)
+    share_link = (await create_share_link(owner, ids)).json()
+    ids["shareLink"] = share_link["id"]
     for body in (f"First {PRIVATE_TEXT}", f"Second {PRIVATE_TEXT}"):
         await update_entity(owner, "song", ids["song"], {"body": body})
     expected_page = await pull_page(owner)
@@ -146,6 +165,7 @@ async def test_a_stranger_reads_and_changes_nothing(session, create_user, route)
     response = await send_request(stranger, ids)
 
     assert response.status_code == expected_status
+    assert share_link["url"] not in response.text
     assert not any(text in response.text for text in (PRIVATE_TEXT, owner.library_id, owner.email))
     page = await pull_page(owner)
     assert (page["cursor"], page["bands"]) == (expected_page["cursor"], expected_page["bands"])
