@@ -6,11 +6,14 @@ export function createMemoryFileStorage() {
     writeFile: async (path, bytes) => void bytesByPath.set(path, bytes),
     readFile: async (path) =>
       bytesByPath.get(path) ?? Promise.reject(new Error(`No file ${path}.`)),
+    readRange: async (path, start, end) => (await fileStorage.readFile(path)).slice(start, end),
+    getFileSize: async (path) => (await fileStorage.readFile(path)).length,
+    getFileUri: async (path) => `file:///documents/${path}`,
+    listFiles: async (path) =>
+      [...bytesByPath.keys()].filter((filePath) => filePath.startsWith(`${path}/`)),
     deleteFile: async (path) => void bytesByPath.delete(path),
     deleteDirectory: async (path) => {
-      for (const filePath of bytesByPath.keys()) {
-        if (filePath.startsWith(`${path}/`)) bytesByPath.delete(filePath);
-      }
+      for (const filePath of await fileStorage.listFiles(path)) bytesByPath.delete(filePath);
     },
   };
   return { ...fileStorage, bytesByPath };

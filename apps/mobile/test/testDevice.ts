@@ -5,11 +5,13 @@ import { openSqlite } from '@standlight/core/import/test/openSqlite';
 import { createApiClient } from '@/api/client';
 import { openDatabase } from '@/db/database';
 import { SESSION_STORAGE_KEY } from '@/features/auth/sessionStore';
+import { createHttpTransfers } from '@/services/transfers/httpTransfers';
 import type { SecureStorage, Services } from '@/services/types';
 import { pullChanges } from '@/sync/pull';
 import { pushChanges } from '@/sync/push';
 
 import { createFakeAuth, createFakeSession, FAKE_ACCOUNTS, getFakeToken } from '../dev/fakeAuth';
+import { createFakePdfService } from './fakePdf';
 import { createMemoryDatabaseFiles } from './memoryDatabaseFiles';
 import { createMemoryFileStorage } from './memoryFiles';
 import { createMemoryNetwork } from './memoryServer/memoryNetwork';
@@ -40,6 +42,7 @@ export async function createTestDevice({
   isOnline = false,
 } = {}) {
   const { http, network, setOnline } = createMemoryNetwork(server, isOnline);
+  const fileStorage = createMemoryFileStorage();
   const services = {
     apiUrl: 'https://standlight.test',
     http,
@@ -48,8 +51,13 @@ export async function createTestDevice({
     secureStorage: createMemoryStorage(),
     databaseFiles: createMemoryDatabaseFiles(),
     openSqlite,
-    fileStorage: createMemoryFileStorage(),
+    fileStorage,
+    fileTransfers: createHttpTransfers(http, fileStorage),
+    photos: { pickPhotos: jest.fn(), takePhoto: jest.fn(), convertToJpeg: jest.fn() },
+    pdf: createFakePdfService(fileStorage),
     filePicker: { pickFiles: jest.fn().mockResolvedValue([]) },
+    sharing: { shareFile: jest.fn(), shareLink: jest.fn(), copyText: jest.fn() },
+    printing: { printHtml: jest.fn(), sharePdf: jest.fn() },
     loopPlayer: createSilentLoopPlayer(),
     reporting: createNoOpReporting(),
     createId: randomUUID,

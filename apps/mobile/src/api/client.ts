@@ -41,6 +41,8 @@ type RequestFunction<M extends Method> = <Path extends PathOf<M>>(
 /** The server's JSON routes, typed from its OpenAPI file. Rejects with ApiError or OfflineError. */
 export type ApiClient = { [M in Method]: RequestFunction<M> };
 
+export type HttpResponse = Pick<AxiosResponse, 'status' | 'data' | 'headers'>;
+
 export interface Credentials {
   getAccessToken: () => string;
   /** Rejects with a 401 ApiError if the session has ended. */
@@ -93,14 +95,22 @@ function buildConfig(
 }
 
 async function fetchJson(http: AxiosInstance, config: AxiosRequestConfig): Promise<unknown> {
-  const response = await http.request({ ...config, validateStatus: null }).catch((error) => {
+  return readResponse(await sendHttpRequest(http, config));
+}
+
+/** Resolves for any status. */
+export function sendHttpRequest(
+  http: AxiosInstance,
+  config: AxiosRequestConfig,
+): Promise<HttpResponse> {
+  return http.request({ ...config, validateStatus: null }).catch((error) => {
     if (isCancel(error)) throw error;
     throw new OfflineError(`The request got no response: ${error.message}`);
   });
-  return readResponse(response);
 }
 
-function readResponse({ status, data, headers }: AxiosResponse): unknown {
+/** Returns the JSON body, or throws ApiError or OfflineError. */
+export function readResponse({ status, data, headers }: HttpResponse): unknown {
   if (status === 204) return undefined;
 
   const isJson = typeof data === 'object' && data !== null;

@@ -10,7 +10,13 @@ import { fileStorage } from './fileStorage';
 import { loopPlayer } from './loopPlayer';
 import { network } from './network';
 import { openSqlite } from './openSqlite';
+import { createPdfService } from './pdf/pdfService';
+import { sendPdfRequest } from './pdf/pdfTransport';
+import { photos } from './photos';
+import { printing } from './printing';
 import { secureStorage } from './secureStorage';
+import { sharing } from './sharing';
+import { createFileTransfers } from './transfers/fileTransfers';
 import type { Services } from './types';
 
 const REQUEST_TIMEOUT_MS = 20_000;
@@ -28,6 +34,11 @@ export function createServices(options: Pick<Services, 'apiUrl' | 'reporting'>):
     openSqlite,
     fileStorage,
     filePicker,
+    fileTransfers: createFileTransfers(http, fileStorage),
+    photos,
+    pdf: createPdfService(fileStorage, sendPdfRequest),
+    sharing,
+    printing,
     loopPlayer,
     reporting: options.reporting,
     createId: randomUUID,

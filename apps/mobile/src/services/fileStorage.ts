@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { FileStorage } from './fileTypes';
 
@@ -6,19 +6,44 @@ function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
+export function getStoredFile(path: string): File {
+  return new File(Paths.document, path);
+}
+
+/** Lets `writeContent` fill a temporary file, which becomes `path` only if that succeeds. */
+export async function writeAtomically(
+  path: string,
+  writeContent: (temporaryFile: File) => Promise<void>,
+): Promise<void> {
+  const temporaryFile = getStoredFile(`${path}.partial`);
+  try {
+    temporaryFile.create({ intermediates: true, overwrite: true });
+    await writeContent(temporaryFile);
+    await temporaryFile.move(getStoredFile(path), { overwrite: true });
+  } catch (error) {
+    deleteIfPresent(temporaryFile);
+    throw error;
+  }
+}
+
 export const fileStorage: FileStorage = {
-  writeFile: async (path, bytes) => {
-    const temporaryFile = new File(Paths.document, `${path}.partial`);
+  writeFile: (path, bytes) => writeAtomically(path, (file) => file.write(bytes)),
+  readFile: (path) => getStoredFile(path).bytes(),
+  readRange: async (path, start, end) => {
+    const handle = getStoredFile(path).open(FileMode.ReadOnly);
     try {
-      temporaryFile.create({ intermediates: true, overwrite: true });
-      await temporaryFile.write(bytes);
-      await temporaryFile.move(new File(Paths.document, path), { overwrite: true });
-    } catch (error) {
-      deleteIfPresent(temporaryFile);
-      throw error;
+      handle.offset = start;
+      return handle.readBytesSync(end - start);
+    } finally {
+      handle.close();
     }
   },
-  readFile: (path) => new File(Paths.document, path).bytes(),
-  deleteFile: async (path) => deleteIfPresent(new File(Paths.document, path)),
+  getFileSize: async (path) => getStoredFile(path).size,
+  getFileUri: async (path) => getStoredFile(path).uri,
+  listFiles: async (path) => {
+    const directory = new Directory(Paths.document, path);
+    return directory.exists ? directory.list().map((entry) => `${path}/${entry.name}`) : [];
+  },
+  deleteFile: async (path) => deleteIfPresent(getStoredFile(path)),
   deleteDirectory: async (path) => deleteIfPresent(new Directory(Paths.document, path)),
 };

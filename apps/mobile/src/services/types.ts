@@ -5,9 +5,12 @@ import type { DatabaseFiles } from '@/db/connection';
 
 import type { LoopPlayer } from './audioTypes';
 import type { AuthService } from './auth';
-import type { FilePicker, FileStorage } from './fileTypes';
+import type { FilePicker, FileStorage, Photos } from './fileTypes';
 import type { Network } from './networkTypes';
+import type { PdfService } from './pdf/pdfTypes';
 import type { Reporting } from './reporting';
+import type { Printing, Sharing } from './sharingTypes';
+import type { FileTransfers } from './transfers/transferTypes';
 
 export interface SecureStorage {
   getItem: (key: string) => Promise<string | null>;
@@ -27,6 +30,11 @@ export interface Services {
   openSqlite: OpenSqlite;
   fileStorage: FileStorage;
   filePicker: FilePicker;
+  fileTransfers: FileTransfers;
+  photos: Photos;
+  pdf: PdfService;
+  sharing: Sharing;
+  printing: Printing;
   loopPlayer: LoopPlayer;
   reporting: Reporting;
   createId: () => string;

@@ -4,8 +4,10 @@ import { attempt, orderBy } from 'es-toolkit';
 import type { Account, Schemas } from '@/api/types';
 
 import { FAKE_ACCOUNTS, getFakeToken } from '../../dev/fakeAuth';
+import { addFileRoutes } from './fileRoutes';
 import { pullChanges } from './pull';
 import { PushHandler } from './push';
+import { createErrorResponse, type MemoryResponse } from './responses';
 import { SyncStore } from './syncStore';
 
 interface MemoryRequest {
@@ -13,11 +15,6 @@ interface MemoryRequest {
   /** The groups that the route's pattern captured. */
   pathParameters: string[];
   config: InternalAxiosRequestConfig;
-}
-
-interface MemoryResponse {
-  status: number;
-  data?: unknown;
 }
 
 type RouteHandler = (request: MemoryRequest) => MemoryResponse | Promise<MemoryResponse>;
@@ -29,9 +26,7 @@ export interface MemoryConnection {
 
 const MAX_BATCH_CHANGES = 500;
 
-export function createErrorResponse(status: number, code: string): MemoryResponse {
-  return { status, data: { code, message: code } };
-}
+export { createErrorResponse };
 
 /** Stands in for the API in the app's tests. The contract suite keeps it equal to the real one. */
 export class MemoryServer {
@@ -39,6 +34,7 @@ export class MemoryServer {
   readonly connections = new Set<MemoryConnection>();
   readonly store = new SyncStore(() => this.announceChange());
   private readonly routes: { pattern: RegExp; handleRequest: RouteHandler }[] = [];
+  readonly fileByAttachmentId: Map<string, Uint8Array> = addFileRoutes(this);
 
   constructor() {
     this.addRoute(/^get \/sync$/, (request) => this.handlePull(request));

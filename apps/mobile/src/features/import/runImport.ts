@@ -6,6 +6,9 @@ import { createImportJob, updateImportJob } from '@/db/repositories/importJobs';
 import { BatchWriter, type WriterContext } from './batchWriter';
 import { describeFiles } from './describeImport';
 
+// For Convert to chart. Metro would load the code that two lazy modules share at the app's start.
+export { convertOcrPagesToChart, convertPagesToChart } from '@standlight/core/import';
+
 export type ImportContext = WriterContext & Omit<ImportOptions, 'librarySongs' | 'writeBatch'>;
 
 /** Imports `files` into the personal library. Load this module lazily: it has all the importers. */

@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
 
 import { SheetHost } from '@/components/sheets/SheetHost';
+import { FileSyncProvider } from '@/features/attachments/FileSyncProvider';
 import { AccountContext } from '@/features/auth/AccountContext';
 import { ApiProvider } from '@/features/auth/ApiProvider';
 import { useSession } from '@/features/auth/SessionProvider';
+import { FollowProvider } from '@/features/follow/FollowProvider';
 import { ImportProvider } from '@/features/import/ImportProvider';
 import { PlayRecovery } from '@/features/play/PlayRecovery';
 import { SettingsProvider } from '@/features/settings/SettingsProvider';
 import { SyncProvider } from '@/features/sync/SyncProvider';
+import { PdfHost } from '@/services/pdf/pdfTransport';
 
 import { AccountNavigator } from './AccountNavigator';
 import { DatabaseProvider } from './DatabaseProvider';
@@ -19,22 +22,27 @@ export function AccountLayout(): ReactNode {
   if (!account) return null;
   return (
     <AccountContext key={account.id} value={account}>
-      <ApiProvider>
-        <QueryProvider>
-          <DatabaseProvider>
+      <QueryProvider>
+        <DatabaseProvider>
+          <ApiProvider>
             <SettingsProvider>
               <SyncProvider>
-                <SheetHost>
-                  <ImportProvider>
-                    <AccountNavigator />
-                  </ImportProvider>
-                  <PlayRecovery />
-                </SheetHost>
+                <FileSyncProvider>
+                  <FollowProvider>
+                    <SheetHost>
+                      <ImportProvider>
+                        <AccountNavigator />
+                      </ImportProvider>
+                      <PlayRecovery />
+                      <PdfHost />
+                    </SheetHost>
+                  </FollowProvider>
+                </FileSyncProvider>
               </SyncProvider>
             </SettingsProvider>
-          </DatabaseProvider>
-        </QueryProvider>
-      </ApiProvider>
+          </ApiProvider>
+        </DatabaseProvider>
+      </QueryProvider>
     </AccountContext>
   );
 }

@@ -2,6 +2,7 @@ import { notifyManager, QueryCache, QueryClient, QueryClientProvider } from '@ta
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 
 import { ApiError, OfflineError } from '@/api/errors';
+import { PdfError } from '@/services/pdf/pdfTypes';
 import type { Reporting } from '@/services/reporting';
 import { useServices } from '@/services/ServicesContext';
 
@@ -15,7 +16,7 @@ function createQueryClient(reporting: Reporting): QueryClient {
     defaultOptions: { queries: options, mutations: options },
     queryCache: new QueryCache({
       onError: (error) => {
-        if (error instanceof ApiError || error instanceof OfflineError) return;
+        if ([ApiError, OfflineError, PdfError].some((type) => error instanceof type)) return;
         reporting.reportError(error, 'Query');
       },
     }),

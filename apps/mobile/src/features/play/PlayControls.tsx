@@ -7,27 +7,30 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
 import { SongDiagramStrip } from '@/features/song/SongDiagramStrip';
-import type { SongReader } from '@/features/song/useSongReader';
+import { type SongReader, useSongReader } from '@/features/song/useSongReader';
 import { createStyles, radius, spacing, useWidthClass } from '@/theme';
 
 import { BeatDots } from './metronome/BeatDots';
 import { EdgeFlash } from './metronome/EdgeFlash';
 import { MetronomeModeControl } from './metronome/MetronomeModeControl';
 import { type Metronome, useMetronome } from './metronome/useMetronome';
+import type { PlayItem } from './playItems';
 import { setScrollStatus, toggleMetronome, usePlayStore } from './playStore';
 import { ScrollSpeedSlider } from './scroll/ScrollSpeedSlider';
 
 const MIN_BUTTON_WIDTH = 116;
 
 interface PlayControlsProps {
-  reader: SongReader;
+  item: PlayItem;
+  /** False for an attachment, which has no chords and does not scroll. */
+  isChartShown: boolean;
   margin: number;
 }
 
 /** The control panel, which lies over the page, and the metronome, which also runs without it. */
 export function PlayControls(props: PlayControlsProps): ReactNode {
   const areControlsVisible = usePlayStore((state) => state.areControlsVisible);
-  const metronome = useMetronome(props.reader.song);
+  const metronome = useMetronome(props.item.song);
   const { meter, isFlashing, elapsedMs } = metronome;
   return (
     <>
@@ -38,11 +41,13 @@ export function PlayControls(props: PlayControlsProps): ReactNode {
 }
 
 function ControlPanel({
-  reader,
+  item,
+  isChartShown,
   margin,
   metronome,
 }: PlayControlsProps & { metronome: Metronome }): ReactNode {
   const styles = useStyles();
+  const reader = useSongReader(item.song, item.readerState);
   const insets = useSafeAreaInsets();
   const isWide = useWidthClass() !== 'compact';
   const padding = {
@@ -52,11 +57,13 @@ function ControlPanel({
   };
   return (
     <View style={[styles.panel, padding]}>
-      <SongDiagramStrip reading={reader} />
+      {isChartShown && <SongDiagramStrip reading={reader} />}
       <View style={isWide ? styles.sideBySide : styles.stacked}>
-        <View style={[styles.row, isWide && styles.fill]}>
-          <ScrollControls reader={reader} />
-        </View>
+        {isChartShown && (
+          <View style={[styles.row, isWide && styles.fill]}>
+            <ScrollControls reader={reader} />
+          </View>
+        )}
         <View style={[styles.row, isWide && styles.fill]}>
           <MetronomeControls {...metronome} />
         </View>

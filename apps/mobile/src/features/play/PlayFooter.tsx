@@ -12,6 +12,8 @@ import { returnToSet, setScrollStatus, turnPage, usePlayStore } from './playStor
 interface PageIndicatorProps {
   pageIndex: number;
   pageCount: number;
+  /** Replaces the page number, for a screen that shows two pages. */
+  label?: string;
 }
 
 interface NextSongProps {
@@ -31,6 +33,7 @@ function handleTurnAction({ nativeEvent }: AccessibilityActionEvent): void {
 export function PlayFooter({
   pageIndex,
   pageCount,
+  label,
   nextItem,
   isInSet,
   margin,
@@ -41,7 +44,7 @@ export function PlayFooter({
       {isContinuous ? (
         <Chip label="Show pages" onPress={() => setScrollStatus('off')} />
       ) : (
-        <PageIndicator pageIndex={pageIndex} pageCount={pageCount} />
+        <PageIndicator pageIndex={pageIndex} pageCount={pageCount} label={label} />
       )}
       <NextSong nextItem={nextItem} isInSet={isInSet} />
     </View>
@@ -49,8 +52,8 @@ export function PlayFooter({
 }
 
 /** A screen reader turns pages by adjusting this element. */
-function PageIndicator({ pageIndex, pageCount }: PageIndicatorProps): ReactNode {
-  const text = `Page ${pageIndex + 1} of ${pageCount}`;
+function PageIndicator({ pageIndex, pageCount, label }: PageIndicatorProps): ReactNode {
+  const text = label ?? `Page ${pageIndex + 1} of ${pageCount}`;
   return (
     <View
       accessible

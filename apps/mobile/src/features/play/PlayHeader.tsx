@@ -1,5 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ListMusic from 'lucide-react-native/icons/list-music';
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { memo, type ReactNode } from 'react';
@@ -21,6 +22,7 @@ interface PlayHeaderProps {
   /** -1 for a song from outside the set. */
   entryIndex: number;
   entryCount: number;
+  hasAttachments: boolean;
   margin: number;
 }
 
@@ -29,6 +31,7 @@ export const PlayHeader = memo(function PlayHeader({
   subtitle,
   entryIndex,
   entryCount,
+  hasAttachments,
   margin,
 }: PlayHeaderProps): ReactNode {
   const areControlsVisible = usePlayStore((state) => state.areControlsVisible);
@@ -57,6 +60,13 @@ export const PlayHeader = memo(function PlayHeader({
       </Pressable>
       {areControlsVisible ? (
         <>
+          {hasAttachments && (
+            <IconButton
+              icon={Paperclip}
+              label="Chart or attachment"
+              onPress={() => setOpenSheet('source')}
+            />
+          )}
           <IconButton
             icon={hasSet ? ListMusic : Search}
             label={hasSet ? 'Songs in this set' : 'Play another song'}

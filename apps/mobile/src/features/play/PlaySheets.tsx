@@ -3,17 +3,21 @@ import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Sheet } from '@/components/sheets/Sheet';
+import type { Attachment } from '@/db/schema';
 import { SearchableSongList } from '@/features/library/SearchableSongList';
-import type { SongReader } from '@/features/song/useSongReader';
+import { useSongReader } from '@/features/song/useSongReader';
 import { ViewOptionsSheet } from '@/features/song/ViewOptionsSheet';
 
+import { SourceSheet } from './attachments/SourceSheet';
 import type { PlayItem } from './playItems';
 import { goToPosition, hideControls, setOpenSheet, usePlayStore } from './playStore';
 import { SetSheet } from './SetSheet';
 
 interface PlaySheetsProps {
-  reader: SongReader;
+  item: PlayItem;
   entries: PlayItem[];
+  attachments: Attachment[];
+  shownAttachmentId: string | null;
   /** The song that is being played, or the entry that a request returns to. */
   currentSong: SongReference;
 }
@@ -30,11 +34,24 @@ function playSong(song: SongReference): void {
   goToPosition(getStartPosition(song));
 }
 
-export function PlaySheets({ reader, entries, currentSong }: PlaySheetsProps): ReactNode {
+function ItemOptionsSheet({ item }: { item: PlayItem }): ReactNode {
+  const reader = useSongReader(item.song, item.readerState);
+  return <ViewOptionsSheet reader={reader} onClose={closeSheet} />;
+}
+
+export function PlaySheets({
+  item,
+  entries,
+  attachments,
+  shownAttachmentId,
+  currentSong,
+}: PlaySheetsProps): ReactNode {
   const openSheet = usePlayStore((state) => state.openSheet);
   switch (openSheet) {
     case 'viewOptions':
-      return <ViewOptionsSheet reader={reader} onClose={closeSheet} />;
+      return <ItemOptionsSheet item={item} />;
+    case 'source':
+      return <SourceSheet item={item} attachments={attachments} selectedId={shownAttachmentId} />;
     case 'set':
       return (
         <SetSheet

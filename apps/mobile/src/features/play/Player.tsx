@@ -1,6 +1,7 @@
 import {
   findAdjacentSong,
   formatKey,
+  formatSpread,
   getChartMargin,
   isSameSong,
   type PlayPosition,
@@ -13,10 +14,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMeasuredSize } from '@/components/chart/useMeasuredSize';
 import { useSettings } from '@/features/settings/SettingsProvider';
-import type { SongReading } from '@/features/song/songReading';
-import { useSongReader } from '@/features/song/useSongReader';
+import { resolvePreference, type SongReading } from '@/features/song/songReading';
 
-import { FOOTER_HEIGHT, HEADER_HEIGHT, usePlayFontSize } from './metrics';
+import { useAttachmentPages } from './attachments/useAttachmentPages';
+import { BANNER_HEIGHT, FOOTER_HEIGHT, HEADER_HEIGHT, usePlayFontSize } from './metrics';
 import { PagesContext, type PagesState } from './pages/PagesContext';
 import { paginateItem } from './pages/paginateItem';
 import { TapZones } from './pages/TapZones';
@@ -31,24 +32,39 @@ interface PlayerProps {
   position: PlayPosition;
   currentItem: PlayItem;
   entries: PlayItem[];
+  /** The Follow Me banner is above the player. */
+  hasBanner: boolean;
 }
 
-export function Player({ position, currentItem, entries }: PlayerProps): ReactNode {
+export function Player({ position, currentItem, entries, hasBanner }: PlayerProps): ReactNode {
   const insets = useSafeAreaInsets();
   const pageSize = useMeasuredSize({
     width: insets.left + insets.right,
-    height: insets.top + HEADER_HEIGHT + FOOTER_HEIGHT + insets.bottom,
+    height:
+      insets.top + (hasBanner ? BANNER_HEIGHT : 0) + HEADER_HEIGHT + FOOTER_HEIGHT + insets.bottom,
   });
   const settings = useSettings();
   const format = { pageSize, settings, fontSize: usePlayFontSize(settings.fontScale) };
-  const reader = useSongReader(currentItem.song, currentItem.readerState);
+  const { currentAttachments, paginateAttachment } = useAttachmentPages(
+    position,
+    currentItem,
+    entries,
+    format,
+  );
+  const attachment = paginateAttachment(currentItem);
+  const { display } = paginateItem(currentItem, format);
+  const preference = resolvePreference(currentItem.song, currentItem.readerState, settings);
   const returnPosition = usePlayStore((state) => state.returnPosition);
 
   const getItem = (song: SongReference): PlayItem =>
     entries.find((entry) => isSameSong(entry, song)) ?? currentItem;
   const pageSource: PageSource = {
     entries,
-    getPages: (song) => paginateItem(getItem(song), format).pages,
+    getItem,
+    getLineCount: (song) => paginateItem(getItem(song), format).layout.lineCount,
+    getPages: (song) =>
+      (paginateAttachment(getItem(song)) ?? paginateItem(getItem(song), format)).pages,
+    isAttachmentShown: (song) => paginateAttachment(getItem(song)) !== null,
   };
   useLayoutEffect(() => {
     usePlayStore.setState({ pageSource });
@@ -60,12 +76,15 @@ export function Player({ position, currentItem, entries }: PlayerProps): ReactNo
     returnPosition,
     turnCount: usePlayStore((state) => state.turnCount),
     scrollStatus: usePlayStore((state) => state.scrollStatus),
-    scrollSecondsPerScreen: reader.preference.scrollSecondsPerScreen,
+    scrollSecondsPerScreen: preference.scrollSecondsPerScreen,
     format,
     pageSource,
     getItem,
+    paginateAttachment,
   };
   const pages = pageSource.getPages(position);
+  const pageIndex = resolvePageIndex(pages, position);
+  const spread = attachment?.spreads[pageIndex];
   const entryIndex = entries.indexOf(currentItem);
   const nextSong = findAdjacentSong({ entries, returnPosition }, position, 1);
   const margin = getChartMargin(pageSize.width);
@@ -73,9 +92,10 @@ export function Player({ position, currentItem, entries }: PlayerProps): ReactNo
     <>
       <PlayHeader
         title={currentItem.song.title}
-        subtitle={describeKey(reader)}
+        subtitle={describeKey({ song: currentItem.song, display, preference })}
         entryIndex={entryIndex}
         entryCount={entries.length}
+        hasAttachments={currentAttachments.length > 0}
         margin={margin}
       />
       <PagesContext value={pagesState}>
@@ -83,20 +103,27 @@ export function Player({ position, currentItem, entries }: PlayerProps): ReactNo
       </PagesContext>
       <View style={{ paddingBottom: insets.bottom }}>
         <PlayFooter
-          pageIndex={resolvePageIndex(pages, position)}
+          pageIndex={pageIndex}
+          label={spread && formatSpread(spread, attachment.pageCount)}
           pageCount={pages.length}
           nextItem={nextSong && getItem(nextSong)}
           isInSet={entryIndex !== -1}
           margin={margin}
         />
       </View>
-      <PlayControls reader={reader} margin={margin} />
-      <PlaySheets reader={reader} entries={entries} currentSong={returnPosition ?? position} />
+      <PlayControls item={currentItem} isChartShown={!attachment} margin={margin} />
+      <PlaySheets
+        item={currentItem}
+        attachments={currentAttachments}
+        shownAttachmentId={attachment?.files[0]?.id ?? null}
+        entries={entries}
+        currentSong={returnPosition ?? position}
+      />
     </>
   );
 }
 
-function describeKey({ song, display, preference }: SongReading): string {
+function describeKey({ song, display, preference }: Omit<SongReading, 'entry'>): string {
   const keyName = display.soundingKey && formatKey(display.soundingKey, song.notation);
   return [keyName, !preference.lyricsOnly && display.capoLabel].filter(Boolean).join(' · ');
 }

@@ -1,6 +1,7 @@
 import {
   findAdjacentPosition,
   findReturnPosition,
+  isSameSong,
   type PageRange,
   type PlayPosition,
   type SongReference,
@@ -8,22 +9,30 @@ import {
 } from '@standlight/core';
 import { create } from 'zustand';
 
+import type { PlayItem } from './playItems';
+
 /** What is needed to reopen Play Mode. */
 export interface PlaySession {
   setlistId: string | null;
   position: PlayPosition;
   /** Where the set continues after a song from outside it. */
   returnPosition: PlayPosition | null;
+  /** Set while Play Mode follows the leader of this band. */
+  followedBandId?: string;
 }
 
 /** The set and its pages, as the mounted player lays them out. */
 export interface PageSource {
   entries: readonly SongReference[];
+  getItem: (song: SongReference) => PlayItem;
+  getLineCount: (song: SongReference) => number;
   getPages: (song: SongReference) => readonly PageRange[];
+  /** If true, the `lineIndex` of a position in `song` is the index of the attachment's page. */
+  isAttachmentShown: (song: SongReference) => boolean;
 }
 
-/** Except for `off`, the song is shown as one continuous page. */
-export type ScrollStatus = 'off' | 'running' | 'stopped';
+/** Except for `off`, the song is shown as one continuous page. A leader scrolls `following`. */
+export type ScrollStatus = 'off' | 'running' | 'stopped' | 'following';
 
 interface PlayState extends Omit<PlaySession, 'position'> {
   /** `null` while Play Mode is closed. */
@@ -33,7 +42,7 @@ interface PlayState extends Omit<PlaySession, 'position'> {
   scrollStatus: ScrollStatus;
   isMetronomeOn: boolean;
   areControlsVisible: boolean;
-  openSheet: 'set' | 'request' | 'viewOptions' | null;
+  openSheet: 'set' | 'request' | 'source' | 'viewOptions' | null;
   pageSource: PageSource | null;
   /** Set by the continuous page. Returns false if it is already at that end. */
   scrollByTurn: ((direction: TurnDirection) => boolean) | null;
@@ -43,6 +52,7 @@ const CLOSED_STATE: PlayState = {
   setlistId: null,
   position: null,
   returnPosition: null,
+  followedBandId: undefined,
   turnCount: 0,
   scrollStatus: 'off',
   isMetronomeOn: false,
@@ -68,6 +78,28 @@ export function goToPosition(position: PlayPosition): void {
   setState((state) => getPositionChange(state, position));
 }
 
+/** Shows a leader's position. If that is the next page, a turn reuses its mounted slot. */
+export function followPosition(
+  setlistId: string | null,
+  position: PlayPosition,
+  scrollStatus: ScrollStatus,
+): void {
+  setState((state) => {
+    if (setlistId !== state.setlistId)
+      return { setlistId, position, scrollStatus, returnPosition: null };
+    const nextPage = state.pageSource && findAdjacentPage(state, state.pageSource, 1);
+    const isTurn =
+      scrollStatus === 'off' &&
+      nextPage?.lineIndex === position.lineIndex &&
+      isSameSong(nextPage, position);
+    return {
+      ...getPositionChange(state, position),
+      scrollStatus,
+      turnCount: state.turnCount + Number(isTurn),
+    };
+  });
+}
+
 export function returnToSet(): void {
   const { returnPosition, pageSource } = getState();
   const position = pageSource
@@ -80,7 +112,7 @@ export function returnToSet(): void {
 export function turnPage(direction: TurnDirection): void {
   hideControls();
   const { scrollStatus, scrollByTurn } = getState();
-  if (scrollStatus !== 'off' && scrollByTurn?.(direction)) return;
+  if (scrollStatus !== 'off' && scrollByTurn?.(direction)) return takeOverScrolling();
   goToAdjacentPage(direction);
 }
 
@@ -110,15 +142,20 @@ export function setScrollStatus(scrollStatus: ScrollStatus): void {
   setState({ scrollStatus });
 }
 
-// The UI thread calls the next two, and its calls can arrive after the song has changed.
+// The UI thread calls the next three, and its calls can arrive after the song has changed.
 
 export function stopScrolling(): void {
   if (getState().scrollStatus === 'running') setScrollStatus('stopped');
 }
 
+export function takeOverScrolling(): void {
+  if (getState().scrollStatus === 'following') setScrollStatus('stopped');
+}
+
 export function setScrolledLine(lineIndex: number): void {
   const { position, scrollStatus } = getState();
-  if (position && scrollStatus !== 'off') setState({ position: { ...position, lineIndex } });
+  const isOwnScroll = scrollStatus === 'running' || scrollStatus === 'stopped';
+  if (position && isOwnScroll) setState({ position: { ...position, lineIndex } });
 }
 
 export function toggleMetronome(): void {

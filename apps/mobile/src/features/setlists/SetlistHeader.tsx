@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import type { SetlistWithEntries } from '@/db/repositories/setlists';
+import { OfflineReadiness } from '@/features/attachments/OfflineReadiness';
 import { spacing } from '@/theme';
 
 import { describeSetlist } from './describeSetlist';
@@ -14,7 +15,8 @@ import { playSetlist } from './setlistRoutes';
 
 interface SetlistHeaderProps {
   setlist: SetlistWithEntries;
-  onAddSongs: () => void;
+  /** Without it, the header has no button to add songs. */
+  onAddSongs?: () => void;
 }
 
 export function SetlistHeader({ setlist, onAddSongs }: SetlistHeaderProps): ReactNode {
@@ -26,6 +28,7 @@ export function SetlistHeader({ setlist, onAddSongs }: SetlistHeaderProps): Reac
         {name}
       </Text>
       <Text color="textSecondary">{describeSetlist(date, totals)}</Text>
+      {entries.length > 0 && <OfflineReadiness songs={entries.map((entry) => entry.song)} />}
       {entries.length > 0 && (
         <View style={styles.buttons}>
           <Button
@@ -35,7 +38,9 @@ export function SetlistHeader({ setlist, onAddSongs }: SetlistHeaderProps): Reac
             onPress={() => playSetlist(id)}
             style={styles.button}
           />
-          <Button icon={Plus} label="Add songs" onPress={onAddSongs} style={styles.button} />
+          {onAddSongs && (
+            <Button icon={Plus} label="Add songs" onPress={onAddSongs} style={styles.button} />
+          )}
         </View>
       )}
     </View>

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Highlighter from 'lucide-react-native/icons/highlighter';
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { memo, type ReactNode } from 'react';
 
@@ -37,6 +38,11 @@ export const SongHeaderActions = memo(function SongHeaderActions({
           onPress={() => openAnnotateScreen(song.id, entryId)}
         />
       )}
+      <IconButton
+        icon={Paperclip}
+        label="Attachments"
+        onPress={() => router.push(`/songs/${song.id}/attachments`)}
+      />
       <SongMenuButton song={song} onDeleted={onDeleted} />
     </>
   );

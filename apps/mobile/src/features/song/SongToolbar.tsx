@@ -1,18 +1,16 @@
 import { formatKey, transposeKey } from '@standlight/core';
-import { router } from 'expo-router';
 import Minus from 'lucide-react-native/icons/minus';
-import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode, useState } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { BottomBar } from '@/components/BottomBar';
-import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { createStyles, PRESSED_OPACITY, radius, size, spacing } from '@/theme';
 
+import { PlayButton } from './PlayButton';
 import type { SongReader } from './useSongReader';
 import { ViewOptionsSheet } from './ViewOptionsSheet';
 
@@ -21,21 +19,11 @@ interface ControlProps {
   onOpenOptions: () => void;
 }
 
-/** Below this window width, in points at font scale 1, Play has no room for its label. */
-const PLAY_LABEL_MIN_WIDTH = 375;
 const MAX_FONT_MULTIPLIER = 1.15;
 
 export function SongToolbar({ reader }: { reader: SongReader }): ReactNode {
-  const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { song, entry } = reader;
   const openOptions = (): void => setIsSheetOpen(true);
-  const openPlayMode = (): void =>
-    router.push({
-      pathname: '/play',
-      params: entry ? { setlistId: entry.setlistId, entryId: entry.id } : { songId: song.id },
-    });
 
   return (
     <BottomBar>
@@ -47,19 +35,7 @@ export function SongToolbar({ reader }: { reader: SongReader }): ReactNode {
         variant="tonal"
         onPress={openOptions}
       />
-      <View style={styles.playArea}>
-        {width / fontScale < PLAY_LABEL_MIN_WIDTH ? (
-          <IconButton icon={Play} label="Play" variant="primary" onPress={openPlayMode} />
-        ) : (
-          <Button
-            icon={Play}
-            label="Play"
-            variant="primary"
-            onPress={openPlayMode}
-            style={styles.play}
-          />
-        )}
-      </View>
+      <PlayButton reading={reader} />
       {isSheetOpen && <ViewOptionsSheet reader={reader} onClose={() => setIsSheetOpen(false)} />}
     </BottomBar>
   );
@@ -74,18 +50,23 @@ function KeyStepper({ reader, onOpenOptions }: ControlProps): ReactNode {
   const keyName = formatKey(soundingKey, song.notation);
   return (
     <View style={styles.stepper}>
-      <IconButton
-        icon={Minus}
-        label="Transpose down"
-        isDisabled={!canChangeKey}
-        onPress={() => setKey(transposeKey(soundingKey, -1))}
-      />
+      {canChangeKey && (
+        <IconButton
+          icon={Minus}
+          label="Transpose down"
+          onPress={() => setKey(transposeKey(soundingKey, -1))}
+        />
+      )}
       <Pressable
         role="button"
         aria-label={entry?.keyOverride ? `Key ${keyName}, set by the setlist` : `Key ${keyName}`}
         aria-live="polite"
         onPress={onOpenOptions}
-        style={({ pressed }) => [styles.key, pressed && styles.pressed]}
+        style={({ pressed }) => [
+          styles.key,
+          !canChangeKey && styles.fixedKey,
+          pressed && styles.pressed,
+        ]}
       >
         <Text
           variant="music"
@@ -96,12 +77,13 @@ function KeyStepper({ reader, onOpenOptions }: ControlProps): ReactNode {
           {keyName}
         </Text>
       </Pressable>
-      <IconButton
-        icon={Plus}
-        label="Transpose up"
-        isDisabled={!canChangeKey}
-        onPress={() => setKey(transposeKey(soundingKey, 1))}
-      />
+      {canChangeKey && (
+        <IconButton
+          icon={Plus}
+          label="Transpose up"
+          onPress={() => setKey(transposeKey(soundingKey, 1))}
+        />
+      )}
     </View>
   );
 }
@@ -133,6 +115,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radius.md,
     backgroundColor: colors.surfaceRaised,
   },
+  fixedKey: { minWidth: size.control },
   key: {
     minWidth: spacing.xl,
     height: size.control,
@@ -155,6 +138,4 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surfaceRaised,
   },
   pressed: { opacity: PRESSED_OPACITY },
-  playArea: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end' },
-  play: { flexGrow: 1, maxWidth: 160, paddingHorizontal: spacing.xs },
 }));

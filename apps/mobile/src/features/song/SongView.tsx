@@ -1,19 +1,14 @@
-import { router } from 'expo-router';
-import FileMusic from 'lucide-react-native/icons/file-music';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackHeader } from '@/components/BackHeader';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
 import { navigateBack } from '@/components/navigateBack';
 import { size, spacing } from '@/theme';
 
+import { SongBody } from './SongBody';
 import { SongBoundary } from './SongBoundary';
-import { SongChart } from './SongChart';
 import { SongHeaderActions } from './SongHeaderActions';
-import { SongToolbar } from './SongToolbar';
 import type { SongReader } from './useSongReader';
 
 interface SongViewProps {
@@ -64,24 +59,7 @@ function SongContent({
       ) : (
         <BackHeader>{actions}</BackHeader>
       )}
-      {!hasChart ? (
-        <EmptyState
-          icon={FileMusic}
-          title={song.title}
-          message="This song has no chords or lyrics yet."
-        >
-          <Button
-            label="Write the chart"
-            variant="primary"
-            onPress={() => router.push(`/songs/${song.id}/edit`)}
-          />
-        </EmptyState>
-      ) : (
-        <>
-          <SongChart reader={reader} reservedWidth={reservedWidth} />
-          <SongToolbar reader={reader} />
-        </>
-      )}
+      <SongBody reader={reader} hasChart={hasChart} reservedWidth={reservedWidth} />
     </>
   );
 }

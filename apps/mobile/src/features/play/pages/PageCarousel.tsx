@@ -1,21 +1,12 @@
 import type { Size } from '@standlight/core';
 import { range } from 'es-toolkit';
 import { memo, type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
-import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
-import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
+import { Carousel } from 'react-native-reanimated-carousel';
 
-import { ANIMATION_DURATION_MS } from '@/theme';
-
-import { DRAG_THRESHOLD } from '../metrics';
 import { goToAdjacentPage, usePlayStore } from '../playStore';
+import { configureSwipe, SNAP_ANIMATION, SNAP_TIMING } from './pageGestures';
 import { PageSlot, SLOT_COUNT } from './PageSlot';
-
-const SNAP_TIMING = { duration: ANIMATION_DURATION_MS, easing: Easing.out(Easing.cubic) };
-const SNAP_ANIMATION = { type: 'timing', ...SNAP_TIMING } as const;
-
-function configureSwipe(gesture: CarouselPanGesture): void {
-  gesture.activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD]).maxPointers(1);
-}
 
 function renderSlot({ item }: { item: number }): ReactElement {
   return <PageSlot turnIndex={item} />;

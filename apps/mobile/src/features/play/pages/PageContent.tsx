@@ -2,8 +2,12 @@ import { type PlayPosition, resolvePageIndex } from '@standlight/core';
 import Music from 'lucide-react-native/icons/music';
 import type { ReactNode } from 'react';
 
+import { LoadingState } from '@/components/LoadingState';
+import { AttachmentSpread } from '@/features/attachments/reader/AttachmentSpread';
+
+import type { PagedAttachment } from '../attachments/useAttachmentPages';
 import { ScrollingPage } from '../scroll/ScrollingPage';
-import { EntryNote } from './EntryNote';
+import { EntryNote, getNoteHeight } from './EntryNote';
 import { PageMessage } from './PageMessage';
 import type { PagesState } from './PagesContext';
 import { paginateItem } from './paginateItem';
@@ -18,13 +22,40 @@ interface PageContentProps {
 
 /** The entry's note, above the page at `position`. */
 export function PageContent(props: PageContentProps): ReactNode {
-  const { getItem, format } = props.state;
-  const { note } = getItem(props.position);
+  const { getItem, format, paginateAttachment } = props.state;
+  const item = getItem(props.position);
+  const { note } = item;
+  const attachment = paginateAttachment(item);
   return (
     <>
       {note ? <EntryNote note={note} pageWidth={format.pageSize.width} /> : null}
-      <ChartContent {...props} />
+      {attachment ? (
+        <AttachmentContent {...props} attachment={attachment} />
+      ) : (
+        <ChartContent {...props} />
+      )}
     </>
+  );
+}
+
+function AttachmentContent({
+  state,
+  position,
+  isCurrent,
+  attachment: { files, isLoading, spreads, pages },
+}: PageContentProps & { attachment: PagedAttachment }): ReactNode {
+  const { width, height } = state.format.pageSize;
+  const spread = spreads[resolvePageIndex(pages, position)];
+  if (isLoading || !spread) return <LoadingState />;
+  return (
+    <AttachmentSpread
+      key={`${files[0]?.id}/${spread.firstPageIndex}`}
+      files={files}
+      spread={spread}
+      width={width}
+      height={height - getNoteHeight(state.getItem(position).note, width)}
+      isCurrent={isCurrent}
+    />
   );
 }
 
@@ -45,6 +76,7 @@ function ChartContent({ state, position, isCurrent }: PageContentProps): ReactNo
         lineIndex={position.lineIndex}
         secondsPerScreen={state.scrollSecondsPerScreen}
         isRunning={state.scrollStatus === 'running'}
+        isFollowing={state.scrollStatus === 'following'}
       />
     );
   }

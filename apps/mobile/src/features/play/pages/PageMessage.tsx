@@ -11,7 +11,7 @@ export function PageMessage({ icon, text }: { icon: LucideIcon; text: string }):
   return (
     <View style={styles.message}>
       <Icon icon={icon} color="textTertiary" size={28} />
-      <Text variant="lead" color="textSecondary">
+      <Text variant="lead" color="textSecondary" style={styles.text}>
         {text}
       </Text>
     </View>
@@ -20,4 +20,5 @@ export function PageMessage({ icon, text }: { icon: LucideIcon; text: string }):
 
 const styles = StyleSheet.create({
   message: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  text: { paddingHorizontal: spacing.lg, textAlign: 'center' },
 });

@@ -1,6 +1,7 @@
 import type { PlayPosition, SongReference } from '@standlight/core';
 import { createContext } from 'react';
 
+import type { PagedAttachment } from '../attachments/useAttachmentPages';
 import type { PlayItem } from '../playItems';
 import type { PageSource, ScrollStatus } from '../playStore';
 import type { PageFormat } from './paginateItem';
@@ -15,6 +16,7 @@ export interface PagesState {
   format: PageFormat;
   pageSource: PageSource;
   getItem: (song: SongReference) => PlayItem;
+  paginateAttachment: (item: PlayItem) => PagedAttachment | null;
 }
 
 /** Reaches the slots without rendering the carousel around them. */

@@ -1,6 +1,8 @@
 import {
   type ChartLayout,
+  type DisplayedSong,
   displaySong,
+  getLeaderLines,
   layoutChart,
   type LayoutOptions,
   listPageRanges,
@@ -23,6 +25,7 @@ export interface PageFormat {
 }
 
 export interface PagedChart {
+  display: DisplayedSong;
   options: LayoutOptions;
   layout: ChartLayout;
   pages: PageRange[];
@@ -32,7 +35,7 @@ const chartsBySong = new WeakMap<Song, Map<string, PagedChart>>();
 
 /** Lays out a song on first use. Equal inputs return the same object, so its pages stay mounted. */
 export function paginateItem(
-  { song, note, readerState }: PlayItem,
+  { song, note, readerState, leaderPosition }: PlayItem,
   { pageSize: { width, height }, fontSize, settings }: PageFormat,
 ): PagedChart {
   const preference = resolvePreference(song, readerState, settings);
@@ -45,13 +48,18 @@ export function paginateItem(
     lyricsOnly: preference.lyricsOnly,
   };
 
-  const cacheKey = JSON.stringify([chordPreference, keyOverride, options]);
+  // Neither the start of a song nor a continuous page needs a page break.
+  const focus = leaderPosition?.position && !leaderPosition.isScrolling ? leaderPosition : null;
+
+  const cacheKey = JSON.stringify([chordPreference, keyOverride, options, focus]);
   const chartByKey = chartsBySong.get(song) ?? new Map<string, PagedChart>();
   const cachedChart = chartByKey.get(cacheKey);
   if (cachedChart) return cachedChart;
 
-  const layout = layoutChart(displaySong(song, chordPreference, keyOverride).lines, options);
-  const chart = { options, layout, pages: listPageRanges(layout) };
+  const display = displaySong(song, chordPreference, keyOverride);
+  const focusLines = focus ? getLeaderLines(focus, display.lines.length) : undefined;
+  const layout = layoutChart(display.lines, { ...options, focusLines });
+  const chart = { display, options, layout, pages: listPageRanges(layout) };
   chartsBySong.set(song, chartByKey.set(cacheKey, chart));
   return chart;
 }

@@ -1,0 +1,64 @@
+import { uniqBy } from 'es-toolkit';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/Chip';
+import type { Attachment, Song } from '@/db/schema';
+import { useLiveQuery } from '@/db/useLiveQuery';
+import { spacing, typography } from '@/theme';
+
+import { buildAttachmentsQuery } from './attachmentQueries';
+import { useFileSync } from './FileSyncProvider';
+import { StatusLine } from './StatusLine';
+import { useTransferStatus } from './useTransferStatus';
+
+function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** Says whether each chart and file of `songs` is on this device. */
+export function OfflineReadiness({ songs }: { songs: Song[] }): ReactNode {
+  const uniqueSongs = uniqBy(songs, (song) => song.id);
+  const songIds = uniqueSongs.map((song) => song.id).sort();
+  const { data: attachments } = useLiveQuery(buildAttachmentsQuery(songIds));
+  const missingFiles = attachments?.filter(({ localPath }) => localPath === null) ?? [];
+  const [firstMissingFile] = missingFiles;
+  if (firstMissingFile) return <MissingFiles firstFile={firstMissingFile} files={missingFiles} />;
+
+  const counts = [formatCount(uniqueSongs.filter((song) => song.body !== '').length, 'chart')];
+  if (attachments?.length) counts.push(formatCount(attachments.length, 'file'));
+  const label = `Ready offline: ${counts.join(', ')}`;
+  return (
+    <View style={styles.status}>
+      {attachments && <StatusLine icon={CircleCheck} color="success" label={label} />}
+    </View>
+  );
+}
+
+interface MissingFilesProps {
+  firstFile: Attachment;
+  files: Attachment[];
+}
+
+function MissingFiles({ firstFile, files }: MissingFilesProps): ReactNode {
+  const fileSync = useFileSync();
+  const status = useTransferStatus(firstFile);
+  const label = `${formatCount(files.length, 'file')} missing · ${status.label}`;
+  const retryDownloads = (): void => files.forEach(({ id }) => fileSync.prioritizeTransfer(id));
+  return (
+    <View style={[styles.status, styles.row]}>
+      <View style={styles.fill}>
+        <StatusLine {...status} label={label} />
+      </View>
+      {status.canRetry && <Chip label="Retry" onPress={retryDownloads} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Keeps the list from moving when the status has loaded.
+  status: { minHeight: typography.metadata.lineHeight, marginTop: spacing.xxs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  fill: { flex: 1 },
+});

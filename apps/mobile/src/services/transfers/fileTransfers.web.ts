@@ -1,0 +1,1 @@
+export { createHttpTransfers as createFileTransfers } from './httpTransfers';

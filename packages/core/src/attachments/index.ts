@@ -1,0 +1,4 @@
+export * from './fileName';
+export * from './fileSize';
+export * from './fileType';
+export * from './reading';
