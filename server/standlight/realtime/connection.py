@@ -1,8 +1,9 @@
 import asyncio
 from dataclasses import dataclass, field
+from uuid import UUID, uuid4
 
 from standlight.auth.models import User
-from standlight.realtime.schemas import Message
+from standlight.realtime.message import Message
 
 MAX_QUEUED_MESSAGES = 256
 
@@ -12,6 +13,7 @@ class Connection:
     """An authenticated socket. Sending only enqueues, so a stalled client delays no other."""
 
     user: User
+    id: UUID = field(default_factory=uuid4)
     queue: asyncio.Queue[str] = field(default_factory=lambda: asyncio.Queue(MAX_QUEUED_MESSAGES))
     overflow_event: asyncio.Event = field(default_factory=asyncio.Event)
 

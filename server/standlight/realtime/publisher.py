@@ -12,7 +12,7 @@ from redis.exceptions import RedisError
 
 from standlight.config import Settings
 from standlight.dependencies import AppSettings
-from standlight.realtime.schemas import Message
+from standlight.realtime.message import Message
 from standlight.redis import RedisClient
 
 logger = logging.getLogger(__name__)

@@ -2,14 +2,11 @@
 
 from typing import Annotated, Any, Literal
 
-from pydantic import ConfigDict, Field, RootModel
+from pydantic import Field, RootModel
 from pydantic.json_schema import models_json_schema
 
-from standlight.schemas import Schema
-
-
-class Message(Schema):
-    model_config = ConfigDict(json_schema_serialization_defaults_required=True)
+from standlight.follow.schemas import FollowClientMessage, FollowServerMessage
+from standlight.realtime.message import Message
 
 
 class AuthenticateMessage(Message):
@@ -40,11 +37,16 @@ class LibraryChangedMessage(Message):
 
 
 class ClientMessage(RootModel[Message]):
-    root: Annotated[AuthenticateMessage | PingMessage, Field(discriminator="type")]
+    root: Annotated[
+        AuthenticateMessage | PingMessage | FollowClientMessage, Field(discriminator="type")
+    ]
 
 
 class ServerMessage(RootModel[Message]):
-    root: Annotated[ReadyMessage | PongMessage | LibraryChangedMessage, Field(discriminator="type")]
+    root: Annotated[
+        ReadyMessage | PongMessage | LibraryChangedMessage | FollowServerMessage,
+        Field(discriminator="type"),
+    ]
 
 
 def build_message_schemas() -> dict[str, Any]:

@@ -1,10 +1,13 @@
 """The life of one WebSocket: authentication, heartbeat, and dispatch of its messages."""
 
 import asyncio
+from contextlib import suppress
 from uuid import UUID
 
 from fastapi import WebSocket, WebSocketDisconnect, WebSocketException, status
 from pydantic import ValidationError
+from redis.exceptions import RedisError
+from sqlalchemy.exc import SQLAlchemyError
 
 from standlight.auth.models import DeviceSession, User
 from standlight.auth.service import AuthService
@@ -12,12 +15,21 @@ from standlight.auth.tokens import decode_access_token
 from standlight.config import Settings
 from standlight.database import SessionFactory
 from standlight.errors import UnauthorizedError
+from standlight.follow.schemas import (
+    SessionEndMessage,
+    SessionFollowMessage,
+    SessionQueryMessage,
+    SessionUpdateMessage,
+)
+from standlight.follow.service import FollowService
+from standlight.follow.store import FollowStore
 from standlight.realtime.connection import Connection
 from standlight.realtime.hub import ConnectionHub
+from standlight.realtime.message import Message
+from standlight.realtime.publisher import MessagePublisher
 from standlight.realtime.schemas import (
     AuthenticateMessage,
     ClientMessage,
-    Message,
     PingMessage,
     PongMessage,
 )
@@ -41,9 +53,10 @@ class SocketService:
         """Run until the socket must close, and raise the reason."""
         user, device_session_id = await self._authenticate_client()
         connection = Connection(user)
+        follow = self._create_follow_service(connection)
         with self._hub.register_connection(connection):
             tasks = [
-                asyncio.create_task(self._handle_messages(connection)),
+                asyncio.create_task(self._handle_messages(connection, follow)),
                 asyncio.create_task(self._send_queued_messages(connection)),
                 asyncio.create_task(self._watch_overflow(connection)),
                 asyncio.create_task(self._watch_device_session(device_session_id)),
@@ -54,12 +67,29 @@ class SocketService:
                 for task in tasks:
                     task.cancel()
                 await asyncio.wait(tasks)
+                # During an outage the follower's entry expires instead.
+                with suppress(RedisError, SQLAlchemyError):
+                    await follow.set_followed_band(None)
 
-    async def _handle_messages(self, connection: Connection) -> None:
+    def _create_follow_service(self, connection: Connection) -> FollowService:
+        redis = self._websocket.app.state.redis
+        store = FollowStore(redis, self._settings)
+        publisher = MessagePublisher(redis, self._settings)
+        return FollowService(connection, self._session_factory, store, publisher)
+
+    async def _handle_messages(self, connection: Connection, follow: FollowService) -> None:
         while True:
             match await self._receive_message(IDLE_TIMEOUT_SECONDS):
                 case PingMessage():
                     connection.send_message(PongMessage())
+                case SessionUpdateMessage() as update:
+                    await follow.update_session(update)
+                case SessionEndMessage() as message:
+                    await follow.end_session(message)
+                case SessionFollowMessage(band_id=band_id):
+                    await follow.set_followed_band(band_id)
+                case SessionQueryMessage():
+                    await follow.send_snapshot()
 
     async def _authenticate_client(self) -> tuple[User, UUID]:
         message = await self._receive_message(AUTHENTICATION_TIMEOUT_SECONDS)

@@ -1,31 +1,20 @@
-import asyncio
-import socket
-from contextlib import AsyncExitStack
+from uuid import uuid4
 
 import pytest
-import uvicorn
-from websockets.asyncio.client import connect
 
-from tests.support.sockets import receive_message_type, send_message
+from tests.support.follow import BandSession
+from tests.support.sockets import serve_sockets
+from tests.support.sync import create_band_library
 
 
 @pytest.fixture
 async def open_socket(app):
-    """Returns a function that opens a socket to `app`, and authenticates it if given a user."""
-    listener = socket.create_server(("127.0.0.1", 0))
-    url = f"ws://127.0.0.1:{listener.getsockname()[1]}/socket"
-    server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
-    serving = asyncio.create_task(server.serve([listener]))
-
-    async with AsyncExitStack() as exit_stack:
-
-        async def connect_client(user=None):
-            client = await exit_stack.enter_async_context(connect(url, proxy=None))
-            if user:
-                await send_message(client, type="authenticate", accessToken=user.access_token)
-                assert await receive_message_type(client) == "ready"
-            return client
-
+    async with serve_sockets(app) as connect_client:
         yield connect_client
-    server.should_exit = True
-    await serving
+
+
+@pytest.fixture
+async def band(create_user, session):
+    leader, member = await create_user("leader"), await create_user("member")
+    band_id = await create_band_library(session, leader, member)
+    return BandSession(band_id, str(uuid4()), leader, member)

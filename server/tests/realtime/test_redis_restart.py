@@ -4,7 +4,8 @@ import time
 
 import pytest
 
-from tests.support.sockets import receive_message_type
+from tests.support.follow import query_sessions, send_update
+from tests.support.sockets import receive_message, receive_message_type
 from tests.support.sync import build_creation, create_entity, push_change
 
 
@@ -63,3 +64,18 @@ async def test_an_open_socket_resumes_after_a_restart(redis_process, open_socket
     assert await receive_message_type(client) == "ready"
     await create_entity(user, "song")
     assert await receive_message_type(client) == "library.changed"
+
+
+async def test_the_leader_restores_a_session_after_a_restart(redis_process, open_socket, band):
+    leader = await open_socket(band.leader)
+    update = await send_update(leader, band)
+    redis_process.kill_process()
+    redis_process.start_process()
+    await receive_message(leader, "ready")
+    member = await open_socket(band.member)
+    assert await query_sessions(member) == []
+
+    await send_update(leader, band, **update)
+
+    assert await receive_message(member) == update
+    assert await query_sessions(member) == [{"state": "live", "update": update, "followerIds": []}]
