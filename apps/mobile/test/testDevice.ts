@@ -60,6 +60,7 @@ export async function createTestDevice({
     printing: { printHtml: jest.fn(), sharePdf: jest.fn() },
     loopPlayer: createSilentLoopPlayer(),
     reporting: createNoOpReporting(),
+    getRegionCode: jest.fn().mockReturnValue('SE'),
     createId: randomUUID,
   } satisfies Services;
 

@@ -1,5 +1,6 @@
 import axios from 'axios';
 import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
 
 import { createApiClient } from '@/api/client';
 
@@ -41,6 +42,7 @@ export function createServices(options: Pick<Services, 'apiUrl' | 'reporting'>):
     printing,
     loopPlayer,
     reporting: options.reporting,
+    getRegionCode: () => getLocales()[0].regionCode,
     createId: randomUUID,
   };
 }

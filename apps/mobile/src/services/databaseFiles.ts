@@ -1,23 +1,7 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync } from 'expo-sqlite';
 
-import type { DatabaseFiles, SqlConnection } from '@/db/connection';
+import type { DatabaseFiles } from '@/db/connection';
 
-async function openConnection(fileName: string): Promise<SqlConnection> {
-  // expo-sqlite otherwise shares one connection per file, which an earlier owner could close.
-  const database = await openDatabaseAsync(fileName, { useNewConnection: true });
-  return {
-    executeStatement: async (sql, parameters = []) => {
-      const statement = await database.prepareAsync(sql);
-      try {
-        const result = await statement.executeForRawResultAsync(parameters);
-        return await result.getAllAsync();
-      } finally {
-        await statement.finalizeAsync();
-      }
-    },
-    executeScript: (sql) => database.execAsync(sql),
-    close: () => database.closeAsync(),
-  };
-}
+import { openConnection } from './sqliteConnection';
 
 export const databaseFiles: DatabaseFiles = { openConnection, deleteFile: deleteDatabaseAsync };

@@ -5,4 +5,8 @@ export const secureStorage: SecureStorage = {
   getItem: async (key) => localStorage.getItem(key),
   setItem: async (key, value) => localStorage.setItem(key, value),
   removeItem: async (key) => localStorage.removeItem(key),
+  subscribeToChanges: (listener) => {
+    addEventListener('storage', listener);
+    return () => removeEventListener('storage', listener);
+  },
 };

@@ -37,5 +37,7 @@ export interface Services {
   printing: Printing;
   loopPlayer: LoopPlayer;
   reporting: Reporting;
+  /** The ISO 3166-1 alpha-2 code of the device's region setting. */
+  getRegionCode: () => string | null;
   createId: () => string;
 }

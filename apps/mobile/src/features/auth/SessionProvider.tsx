@@ -12,8 +12,10 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   const services = useServices();
   const [store] = useState(() => createSessionStore(services));
   useEffect(() => {
-    void store.getState().restoreSession();
-  }, [store]);
+    const restoreSession = (): void => void store.getState().restoreSession();
+    restoreSession();
+    return services.secureStorage.subscribeToChanges?.(restoreSession);
+  }, [store, services]);
   return <SessionStoreContext value={store}>{children}</SessionStoreContext>;
 }
 

@@ -17,9 +17,18 @@ import { useSignIn } from './useSignIn';
 
 const resolver = zodResolver(z.object({ code: codeSchema, password: newPasswordSchema }));
 
-/** Expects that a password code was requested for the route's `email` parameter. */
-export function SetPasswordScreen({ onSaved }: { onSaved?: () => void }): ReactNode {
+interface SetPasswordPageProps {
+  /** The address that a password code was requested for. */
+  email: string;
+  onSaved?: () => void;
+}
+
+export function SetPasswordScreen(): ReactNode {
   const { email = '' } = useLocalSearchParams<{ email?: string }>();
+  return <SetPasswordPage email={email} />;
+}
+
+export function SetPasswordPage({ email, onSaved }: SetPasswordPageProps): ReactNode {
   const { auth } = useServices();
   const form = useForm({ resolver, defaultValues: { code: '', password: '' } });
   const passwordReset = useSignIn(auth.resetPassword);

@@ -1,40 +1,55 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from 'react';
 
 import { ErrorState } from '@/components/ErrorState';
 import { LoadingState } from '@/components/LoadingState';
 import { type Database, openDatabase } from '@/db/database';
 import { DatabaseContext } from '@/db/DatabaseContext';
 import { subscribeLiveQueries } from '@/db/useLiveQuery';
+import { DataRemovalContext, removeDeviceData } from '@/features/account/deviceData';
 import { useAccount } from '@/features/auth/AccountContext';
 import { useServices } from '@/services/ServicesContext';
 
+import { OtherTabState } from './OtherTabState';
+
 /** Keeps the signed-in account's database open for `children`. */
 export function DatabaseProvider({ children }: PropsWithChildren): ReactNode {
-  const { databaseFiles, createId, reporting } = useServices();
+  const services = useServices();
   const { id, libraryId } = useAccount();
   const queryClient = useQueryClient();
   const [database, setDatabase] = useState<Database | null>(null);
+  const [isBlocked, setIsBlocked] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
+  const shouldRemoveDataRef = useRef(false);
 
   useEffect(() => {
     if (hasFailed) return;
-    const opening = openDatabase({ databaseFiles, createId, account: { id, libraryId } });
+    const opening = services.databaseLock
+      .acquireLock(() => setIsBlocked(true))
+      .finally(() => setIsBlocked(false))
+      .then(() => openDatabase({ ...services, account: { id, libraryId } }));
     opening.then(
       (openedDatabase) => {
         subscribeLiveQueries(openedDatabase, queryClient);
         setDatabase(openedDatabase);
       },
       (error: unknown) => {
-        reporting.reportError(error, 'Database open');
+        services.reporting.reportError(error, 'Database open');
         setHasFailed(true);
       },
     );
-    return () => {
+
+    async function closeDatabase(): Promise<void> {
       // A failure to open was reported above, and leaves nothing to close.
-      opening.then((openedDatabase) => openedDatabase.close()).catch(() => undefined);
-    };
-  }, [databaseFiles, createId, reporting, queryClient, id, libraryId, hasFailed]);
+      await opening.then((openedDatabase) => openedDatabase.close()).catch(() => undefined);
+      if (shouldRemoveDataRef.current) await removeDeviceData(services, id);
+    }
+    return () => void closeDatabase();
+  }, [services, queryClient, id, libraryId, hasFailed]);
+
+  function scheduleDataRemoval(): void {
+    shouldRemoveDataRef.current = true;
+  }
 
   if (hasFailed) {
     return (
@@ -45,6 +60,10 @@ export function DatabaseProvider({ children }: PropsWithChildren): ReactNode {
       />
     );
   }
-  if (!database) return <LoadingState />;
-  return <DatabaseContext value={database}>{children}</DatabaseContext>;
+  if (!database) return isBlocked ? <OtherTabState /> : <LoadingState />;
+  return (
+    <DatabaseContext value={database}>
+      <DataRemovalContext value={scheduleDataRemoval}>{children}</DataRemovalContext>
+    </DatabaseContext>
+  );
 }

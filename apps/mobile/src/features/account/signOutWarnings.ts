@@ -1,0 +1,26 @@
+import { compact } from 'es-toolkit';
+
+import type { DeviceOnlyCounts } from '@/db/repositories/deviceOnlyData';
+
+function formatCount(count: number, noun: string): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? noun : `${noun}s`}`;
+}
+
+/** Returns one warning for each kind of data that signing out delays or loses. */
+export function listSignOutWarnings(
+  { changeCount, fileCount, annotationCount }: DeviceOnlyCounts,
+  shouldRemoveData: boolean,
+): string[] {
+  const unsentItems = compact([
+    changeCount > 0 && formatCount(changeCount, 'change'),
+    fileCount > 0 && formatCount(fileCount, 'file'),
+  ]).join(' and ');
+  if (!shouldRemoveData) {
+    return unsentItems ? [`${unsentItems} won't sync until you sign in here again.`] : [];
+  }
+  return compact([
+    unsentItems && `You will lose ${unsentItems} that didn't sync yet.`,
+    annotationCount > 0 &&
+      `You will lose ${formatCount(annotationCount, 'annotation')}. Annotations stay on this device and never sync.`,
+  ]);
+}
