@@ -17,6 +17,9 @@ PRIVATE_TEXT = "private verse"
 
 # These need no access token.
 PUBLIC_ROUTES = {
+    "GET /health",
+    "GET /.well-known/apple-app-site-association",
+    "GET /.well-known/assetlinks.json",
     "POST /auth/link",
     "POST /auth/link/verify",
     "POST /auth/code/verify",
