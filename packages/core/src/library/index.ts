@@ -1,3 +1,4 @@
+export * from './fileName';
 export * from './folderTree';
 export * from './instrument';
 export * from './limits';
