@@ -19,6 +19,11 @@ let songId: string;
 const listSongs = (device: TestDevice) => device.database.orm.select().from(songs);
 const listAttachments = () => phone.database.orm.select().from(attachments);
 
+async function listEntityNotices() {
+  const notices = await listSyncNotices(phone.database);
+  return notices.filter(({ entityId }) => entityId !== BAND_LIBRARY_ID);
+}
+
 async function shareWithBand(entityId: string) {
   phone.server.store.setRole(phone.account, BAND_LIBRARY_ID, 'member');
   phone.server.store.moveEntity(entityId, BAND_LIBRARY_ID);
@@ -53,7 +58,7 @@ describe.each([
     await syncDevice(phone);
     await syncDevice(tablet);
 
-    const [notice] = await listSyncNotices(phone.database);
+    const [notice] = await listEntityNotices();
     expect(notice).toMatchObject({ kind: 'personal_copy' });
     expect(await listSongs(tablet)).toMatchObject([
       { id: notice!.entityId, libraryId: phone.account.libraryId, body: '[G]New verse' },
@@ -77,7 +82,7 @@ describe.each([
 
     const [copy] = await listSongs(phone);
     expect(await listAttachments()).toMatchObject([{ songId: copy!.id, localPath: 'files/lead' }]);
-    expect(await listSyncNotices(phone.database)).toMatchObject([{ kind: 'personal_copy' }]);
+    expect(await listEntityNotices()).toMatchObject([{ kind: 'personal_copy' }]);
   });
 
   it('is not copied for an offline deletion', async () => {

@@ -10,11 +10,13 @@ async function openHistoryOfEditedSong({ isOnline = true } = {}) {
   await editSong(phone, songId, { body: '[A]Second verse', originalKey: 'A' });
   await syncDevice(phone);
   phone.setOnline(isOnline);
-  await renderApp(phone, `/songs/${songId}/history`);
+  await renderApp(phone, `/songs/${songId}`);
+  await pressButton('More');
+  await pressButton('History');
   return { phone, songId };
 }
 
-it('restores the text and key of a version, and opens the song', async () => {
+it('restores the text and key of a version, and returns to the song', async () => {
   const { phone, songId } = await openHistoryOfEditedSong();
 
   await pressButton(/Demo Leader · 1 line differs/);

@@ -1,5 +1,4 @@
-import { router } from 'expo-router';
-
+import { navigateBack } from '@/components/navigateBack';
 import type { Transaction } from '@/db/database';
 import { findSong, updateSong } from '@/db/repositories/songs';
 import type { Song } from '@/db/schema';
@@ -7,7 +6,7 @@ import { useUndoableWrite } from '@/db/useUndoableWrite';
 
 import type { Revision } from './useRevisions';
 
-/** Returns a function that saves a revision as a new edit of `song`, and opens the song. */
+/** Returns a function that saves a revision as a new edit of `song`, and leaves History. */
 export function useRestoreRevision(song: Song): (revision: Revision) => Promise<void> {
   const runUndoableWrite = useUndoableWrite();
   return async (revision) => {
@@ -16,7 +15,7 @@ export function useRestoreRevision(song: Song): (revision: Revision) => Promise<
       applyChange: (transaction) => replaceChart(transaction, song.id, revision),
       revertChange: (transaction) => replaceChart(transaction, song.id, song),
     });
-    if (isSaved) router.dismissTo(`/songs/${song.id}`);
+    if (isSaved) navigateBack();
   };
 }
 

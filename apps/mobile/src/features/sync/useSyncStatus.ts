@@ -25,7 +25,7 @@ export interface SyncStatusDisplay {
 
 const UP_TO_DATE_DISPLAY: SyncStatusDisplay = {
   title: 'Up to date',
-  description: 'Your songs and setlists are saved to your account.',
+  description: 'Your library is saved to your account.',
   icon: CloudCheck,
   color: 'textSecondary',
   waitingCount: 0,
