@@ -9,6 +9,8 @@ from pydantic_settings import BaseSettings
 SettingsType = TypeVar("SettingsType", bound=BaseSettings)
 
 Origin = Annotated[str, Field(pattern=r"^https?://"), AfterValidator(lambda url: url.rstrip("/"))]
+AppleTeamId = Annotated[str, Field(pattern=r"^[A-Z0-9]{10}$")]
+Sha256Fingerprint = Annotated[str, Field(pattern=r"^[0-9A-F]{2}(:[0-9A-F]{2}){31}$")]
 
 
 class DatabaseSettings(BaseSettings):
@@ -26,6 +28,10 @@ class Settings(DatabaseSettings):
     # The app's web export. If set, the API serves it.
     web_directory: Path | None = None
     cors_origins: list[str] = []
+    # These identify the phone apps that may open links to `public_url`.
+    application_id: str = "app.standlight"
+    apple_team_id: AppleTeamId | None = None
+    android_certificate_fingerprints: list[Sha256Fingerprint] = []
 
 
 class SmtpSettings(BaseSettings):

@@ -16,6 +16,13 @@ from sqlalchemy.ext.asyncio import (
 from sqlalchemy.orm import DeclarativeBase
 
 CONNECT_TIMEOUT_SECONDS = 5
+CONNECTION_OPTIONS = {
+    "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+    # With the kernel's defaults, a query to a host that has vanished waits for many minutes.
+    "keepalives_idle": 10,
+    "keepalives_interval": 5,
+    "tcp_user_timeout": 15_000,
+}
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -43,7 +50,7 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         pool_pre_ping=True,
         # Bound parameters contain charts and token hashes, which must stay out of logs.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args=CONNECTION_OPTIONS,
     )
 
 

@@ -9,6 +9,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES
 
 from standlight.account.router import router as account_router
+from standlight.app_links.router import router as app_links_router
 from standlight.auth.router import router as auth_router
 from standlight.bands.router import router as bands_router
 from standlight.body_limit import BodyTooLargeError, add_body_limit
@@ -21,11 +22,15 @@ from standlight.errors import (
     declare_errors,
 )
 from standlight.files.router import router as files_router
+from standlight.hashed_files import HashedFilesMiddleware
+from standlight.health.router import router as health_router
+from standlight.logs import RequestLogMiddleware
 from standlight.ocr.router import router as ocr_router
 from standlight.rate_limit import create_rate_limit_strategy
 from standlight.realtime.hub import open_connection_hub
 from standlight.realtime.router import router as realtime_router
 from standlight.redis import create_redis
+from standlight.security_headers import SecurityHeadersMiddleware
 from standlight.share.page import add_share_page
 from standlight.share.router import router as share_router
 from standlight.sync.router import router as sync_router
@@ -42,6 +47,8 @@ ROUTERS: list[APIRouter] = [
     realtime_router,
     files_router,
     ocr_router,
+    health_router,
+    app_links_router,
     share_router,
 ]
 
@@ -81,6 +88,9 @@ def create_app(settings: Settings) -> FastAPI:
     app = create_api()
     app.state.settings = settings
     add_body_limit(app)
+    if settings.web_directory:
+        # Inside GZipMiddleware, which then leaves a precompressed response alone.
+        app.add_middleware(HashedFilesMiddleware, web_directory=settings.web_directory)
     app.add_middleware(
         GZipMiddleware, compresslevel=GZIP_LEVEL, exclude_content_types=COMPRESSED_MEDIA_TYPES
     )
@@ -91,6 +101,8 @@ def create_app(settings: Settings) -> FastAPI:
         allow_headers=["*"],
         expose_headers=["Retry-After"],
     )
+    app.add_middleware(SecurityHeadersMiddleware, public_url=settings.public_url)
+    app.add_middleware(RequestLogMiddleware)
     add_share_page(app, settings.web_directory)
     if settings.web_directory:
         app.frontend("/", directory=settings.web_directory, fallback="index.html")

@@ -15,7 +15,7 @@ from standlight.config import SmtpSettings
 from standlight.database import Base
 from standlight.mail.mailer import SmtpMailer
 from standlight.main import create_app
-from standlight.worker import open_worker
+from standlight.worker import open_mail_worker
 from tests.support.inbox import Inbox
 
 PUBLIC_URL = "https://standlight.test"
@@ -104,20 +104,25 @@ def inbox():
 
 
 @pytest.fixture
-def run_jobs(settings, inbox, unused_tcp_port):
-    """Returns a function that runs the queued jobs, which deliver their mail to `inbox`."""
-    controller = Controller(inbox, hostname="127.0.0.1", port=unused_tcp_port)
+def smtp_settings(inbox, unused_tcp_port_factory):
+    """The settings of a running SMTP server, which delivers to `inbox`."""
+    controller = Controller(inbox, hostname="127.0.0.1", port=unused_tcp_port_factory())
     controller.start()
-    smtp_settings = SmtpSettings(
-        smtp_host="127.0.0.1",
-        smtp_port=unused_tcp_port,
+    yield SmtpSettings(
+        smtp_host=controller.hostname,
+        smtp_port=controller.port,
         smtp_security="none",
         smtp_sender="Standlight <mail@standlight.test>",
     )
+    controller.stop()
+
+
+@pytest.fixture
+def run_jobs(settings, smtp_settings):
+    """Returns a function that runs the queued jobs, which deliver their mail to `inbox`."""
 
     async def run_queued_jobs():
-        async with open_worker(settings, SmtpMailer(smtp_settings), burst=True) as worker:
+        async with open_mail_worker(settings, SmtpMailer(smtp_settings), burst=True) as worker:
             await worker.run_check()
 
-    yield run_queued_jobs
-    controller.stop()
+    return run_queued_jobs

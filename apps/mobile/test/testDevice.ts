@@ -5,6 +5,7 @@ import { openSqlite } from '@standlight/core/import/test/openSqlite';
 import { createApiClient } from '@/api/client';
 import { openDatabase } from '@/db/database';
 import { SESSION_STORAGE_KEY } from '@/features/auth/sessionStore';
+import { databaseLock } from '@/services/databaseLock';
 import { createHttpTransfers } from '@/services/transfers/httpTransfers';
 import type { SecureStorage, Services } from '@/services/types';
 import { pullChanges } from '@/sync/pull';
@@ -50,6 +51,7 @@ export async function createTestDevice({
     auth: createFakeAuth(),
     secureStorage: createMemoryStorage(),
     databaseFiles: createMemoryDatabaseFiles(),
+    databaseLock: { ...databaseLock },
     openSqlite,
     fileStorage,
     fileTransfers: createHttpTransfers(http, fileStorage),

@@ -39,6 +39,12 @@ async def create_challenge(
     return secrets
 
 
+async def delete_challenge(session: AsyncSession, secret_key: SecretStr, token: str) -> None:
+    token_hash = hash_token(token, secret_key)
+    await session.execute(delete(Challenge).where(Challenge.token_hash == token_hash))
+    await session.commit()
+
+
 async def consume_link_token(session: AsyncSession, secret_key: SecretStr, token: str) -> str:
     """Delete the challenge of `token` and return its email address."""
     email = await session.scalar(

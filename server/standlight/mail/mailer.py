@@ -23,6 +23,10 @@ class MailDeliveryError(Exception):
     pass
 
 
+class RecipientRefusedError(MailDeliveryError):
+    """The refusal is permanent, so a retry would fail too."""
+
+
 class Mailer(Protocol):
     async def send_mail(self, mail: Mail) -> None:
         """Deliver `mail`, or raise MailDeliveryError."""
@@ -46,6 +50,11 @@ class SmtpMailer:
                 start_tls=settings.smtp_security == "starttls",
                 timeout=SMTP_TIMEOUT_SECONDS,
             )
+        except aiosmtplib.SMTPRecipientsRefused as error:
+            # The text of the reply includes the recipient's address, which stays out of logs.
+            reply_code = error.recipients[0].code
+            error_type = RecipientRefusedError if reply_code >= 500 else MailDeliveryError
+            raise error_type(f"SMTP refused the recipient with code {reply_code}") from None
         except (aiosmtplib.SMTPException, OSError) as error:
             address = f"{settings.smtp_host}:{settings.smtp_port}"
             raise MailDeliveryError(f"SMTP delivery through {address} failed: {error}") from error

@@ -20,7 +20,7 @@ Result = TypeVar("Result")
 JOB_NAME = "recognize_file"
 # Counted from the end of the upload, and includes the time in the queue.
 TIMEOUT_SECONDS = 60
-POLL_INTERVAL_SECONDS = 0.1
+POLL_INTERVAL_SECONDS = 0.25
 
 
 def get_queue_name(settings: Settings) -> str:

@@ -27,6 +27,13 @@ class Inbox:
     def __init__(self):
         self.mails = []
         self.remaining_refusal_count = 0
+        self.unknown_recipients = set()
+
+    async def handle_RCPT(self, _server, _session, envelope, address, _options):  # noqa: N802
+        if address in self.unknown_recipients:
+            return f"550 {address} is unknown"
+        envelope.rcpt_tos.append(address)
+        return "250 OK"
 
     async def handle_DATA(self, _server, _session, envelope):  # noqa: N802  # Named by aiosmtpd.
         if self.remaining_refusal_count > 0:

@@ -16,6 +16,16 @@ export interface SecureStorage {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;
   removeItem: (key: string) => Promise<void>;
+  /** Reports writes by other tabs, so only a browser has it. Returns the unsubscribe function. */
+  subscribeToChanges?: (listener: () => void) => () => void;
+}
+
+/** Lets one instance of the app open the database at a time. */
+export interface DatabaseLock {
+  /** Calls `onBlocked` if it has to wait for another instance. */
+  acquireLock: (onBlocked: () => void) => Promise<void>;
+  /** Asks the instance that holds the lock to release it. */
+  requestRelease: () => void;
 }
 
 /** Everything outside the app. An entry point creates these and passes them to `App`. */
@@ -27,6 +37,7 @@ export interface Services {
   auth: AuthService;
   secureStorage: SecureStorage;
   databaseFiles: DatabaseFiles;
+  databaseLock: DatabaseLock;
   openSqlite: OpenSqlite;
   fileStorage: FileStorage;
   filePicker: FilePicker;
