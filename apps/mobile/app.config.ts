@@ -5,6 +5,26 @@ import firebaseFiles from './firebase.config.js';
 const APPLICATION_ID = 'app.standlight';
 const BRAND_BACKGROUND = '#0d0b08';
 
+/** Returns what makes the server's sign-in and invite links open the app. Both systems need HTTPS. */
+export function buildAppLinks(apiUrl: string | undefined): Pick<ExpoConfig, 'ios' | 'android'> {
+  if (!apiUrl?.startsWith('https://')) return {};
+  const host = new URL(apiUrl).hostname;
+  const data = [
+    { scheme: 'https', host, path: '/sign-in/link' },
+    { scheme: 'https', host, pathPrefix: '/join/' },
+  ];
+  return {
+    ios: { associatedDomains: [`applinks:${host}`, `webcredentials:${host}`] },
+    android: {
+      intentFilters: [
+        { action: 'VIEW', autoVerify: true, category: ['BROWSABLE', 'DEFAULT'], data },
+      ],
+    },
+  };
+}
+
+const appLinks = buildAppLinks(process.env.EXPO_PUBLIC_API_URL);
+
 const firebasePlugins: NonNullable<ExpoConfig['plugins']> = [
   '@react-native-firebase/app',
   '@react-native-firebase/crashlytics',
@@ -24,12 +44,14 @@ const config: ExpoConfig = {
   backgroundColor: BRAND_BACKGROUND,
   icon: './assets/icon.png',
   ios: {
+    ...appLinks.ios,
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     googleServicesFile: firebaseFiles.ios,
     config: { usesNonExemptEncryption: false },
   },
   android: {
+    ...appLinks.android,
     package: APPLICATION_ID,
     googleServicesFile: firebaseFiles.android,
     adaptiveIcon: {

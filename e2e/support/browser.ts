@@ -33,8 +33,15 @@ export async function openDevicePage(
     hasTouch: true,
     isMobile: true,
     colorScheme: 'dark',
+    // Otherwise each device would download the whole export.
+    serviceWorkers: 'block',
     storageState: { cookies: [], origins: [{ origin: serverUrl, localStorage }] },
     ...options,
   });
   return context.newPage();
+}
+
+/** Waits until the service worker has cached the app. The device must allow `serviceWorkers`. */
+export async function waitForOfflineShell(page: Page): Promise<void> {
+  await page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 60_000 });
 }

@@ -1,10 +1,7 @@
+import { formatCount } from '@standlight/core';
 import { compact } from 'es-toolkit';
 
 import type { DeviceOnlyCounts } from '@/db/repositories/deviceOnlyData';
-
-function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? noun : `${noun}s`}`;
-}
 
 /** Returns one warning for each kind of data that signing out delays or loses. */
 export function listSignOutWarnings(

@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
 
 import { useSession } from '@/features/auth/SessionProvider';
+import { applyThemePreference } from '@/theme';
 import { useAppFonts } from '@/theme/fonts';
 
 export function RootNavigator(): ReactNode {
@@ -15,6 +16,10 @@ export function RootNavigator(): ReactNode {
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
+
+  useEffect(() => {
+    if (isSessionRestored && !hasSession) applyThemePreference('system');
+  }, [isSessionRestored, hasSession]);
 
   if (!isReady) return null;
   return (
