@@ -12,7 +12,13 @@ export { createDirective } from './directives';
 export * from './displaySong';
 export * from './formatChordsOverLyrics';
 export * from './lyricsOnly';
-export { type Credits, detectSoundingKey, getCredits, getSourceCapo } from './metadata';
+export {
+  type Credits,
+  detectSoundingKey,
+  formatCreditLines,
+  getCredits,
+  getSourceCapo,
+} from './metadata';
 export * from './model';
 export * from './parseChordsOverLyrics';
 export {

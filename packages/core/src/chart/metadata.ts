@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit';
+
 import { inferKey, isKnownChord, type Key, parseKey, transposeKey } from '../chords';
 import { scoreKeyFit } from '../chords/keyInference';
 import { CAPO_RANGE } from '../library/limits';
@@ -76,4 +78,10 @@ export function getCredits({ lines }: Chart): Credits {
   const [copyright] = getDirectiveValues(lines, 'copyright');
   const [ccliNumber = null] = getDirectiveValues(lines, 'ccli');
   return { copyright: copyright?.replace(/^(?:©|\(c\)) */i, '') ?? null, ccliNumber };
+}
+
+/** Returns the lines that licenses require under a chart. */
+export function formatCreditLines(chart: Chart): string[] {
+  const { copyright, ccliNumber } = getCredits(chart);
+  return compact([copyright && `© ${copyright}`, ccliNumber && `CCLI Song # ${ccliNumber}`]);
 }

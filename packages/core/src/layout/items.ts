@@ -37,7 +37,7 @@ const ALPHANUMERIC_PATTERN = /[\p{L}\p{N}]/u;
 const REPEAT_COUNT_PATTERN = /[x×] ?\d\d?|\d\d? ?[x×]/gi;
 
 /** Returns whether the first letter of `text` belongs to a right-to-left script. */
-function isRightToLeft(text: string): boolean {
+export function isRightToLeft(text: string): boolean {
   if (!RIGHT_TO_LEFT_PATTERN.test(text)) return false;
   return RIGHT_TO_LEFT_PATTERN.test(LETTER_PATTERN.exec(text)?.[0] ?? '');
 }
@@ -71,7 +71,7 @@ function isInstrumental(line: ReadingLine): boolean {
  * Removes instrumental lines, and the labels of sections that had nothing else. A label that never
  * had content stays, because it tells a singer to repeat a section.
  */
-function removeInstrumentalLines(lines: readonly ReadingLine[]): ReadingLine[] {
+export function removeInstrumentalLines(lines: readonly ReadingLine[]): ReadingLine[] {
   const [removedLines, keptLines] = partition(lines, isInstrumental);
   const emptySections = new Set(removedLines.map((line) => line.sectionIndex));
   for (const line of keptLines) {

@@ -6,7 +6,7 @@ import { findChild, findDescendants, getValue, parseTwips, type XmlElement } fro
 
 /** A taller cell holds a section or a column of the song, not a chord and its syllable. */
 const MAX_INLINE_CELL_LINE_COUNT = 2;
-const CELL_PADDING = 10.8;
+const DEFAULT_CELL_MARGIN = 5.4;
 
 /** Returns the lines of a document body, a table cell or a text box, in reading order. */
 export function layOutBlocks(
@@ -25,6 +25,7 @@ export function layOutBlocks(
     const paragraphLines = format.isContentsEntry ? [] : layOutParagraph(block, format, width);
     textBoxes.push(...findDescendants(block, 'txbxContent'));
     const isBlank = paragraphLines.every(({ words }) => words.length === 0);
+    if (isBlank && findChild(block, 'pPr', 'rPr', 'vanish')) return [];
     return isBlank ? [...flushTextBoxes(), ...paragraphLines] : paragraphLines;
   });
   return [...lines, ...flushTextBoxes()];
@@ -44,16 +45,21 @@ function layOutTable(table: XmlElement, styleSheet: StyleSheet): FlowLine[] {
     });
     return cells.some(({ lines }) => lines.length > MAX_INLINE_CELL_LINE_COUNT)
       ? cells.flatMap(({ lines }) => separateLines(lines))
-      : joinCells(cells);
+      : joinCells(cells, getCellMargin(table, 'left') + getCellMargin(table, 'right'));
   });
 }
 
+function getCellMargin(table: XmlElement, side: 'left' | 'right'): number {
+  const margin = findChild(table, 'tblPr', 'tblCellMar', side);
+  return margin ? parseTwips(margin.attributes.w) : DEFAULT_CELL_MARGIN;
+}
+
 /** Sets cells side by side. One that is wider than its column displaces the next. */
-function joinCells(cells: { left: number; lines: FlowLine[] }[]): FlowLine[] {
+function joinCells(cells: { left: number; lines: FlowLine[] }[], padding: number): FlowLine[] {
   let minLeft = 0;
   const shiftedCells = cells.map(({ left, lines }) => {
     const shiftedLines = lines.map((line) => shiftLine(line, Math.max(left, minLeft)));
-    minLeft = Math.max(minLeft, ...shiftedLines.map(getRightEdge)) + CELL_PADDING;
+    minLeft = Math.max(minLeft, ...shiftedLines.map(getRightEdge)) + padding;
     return shiftedLines;
   });
   return range(Math.max(0, ...cells.map(({ lines }) => lines.length))).map((index) => ({
