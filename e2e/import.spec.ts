@@ -24,7 +24,7 @@ async function importFile(page: Page, name: string, bytes: Uint8Array) {
 async function expectSaturdaySetlist(page: Page) {
   await tapButton(page, 'Go to Library');
   await tapTab(page, 'Setlists');
-  await tapButton(page, /Saturday market/);
+  await tapButton(page, /^Saturday market/);
   await expect(page.getByRole('button', { name: /^Key for/ })).toHaveText(['Am', 'G', 'Bb']);
 }
 

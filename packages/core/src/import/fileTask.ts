@@ -33,6 +33,7 @@ function createNestedTask(file: ImportFile, context: FileContext): ImportTask {
   return {
     name: file.name,
     expectedCounts: { songs: 1 },
+    relativeCost: file.sizeBytes,
     readResult: () => importFile(file, context),
   };
 }

@@ -11,7 +11,7 @@ async function readBatch(file: ImportFile) {
   const writeBatch = vi.fn();
   const platform = { openSqlite: vi.fn(), readPdfPages: vi.fn(), yieldToEventLoop: vi.fn() };
   await importFiles([file], { ...platform, librarySongs: [], createId: () => 'id', writeBatch });
-  return writeBatch.mock.lastCall?.[0];
+  return writeBatch.mock.calls[0]?.[0];
 }
 
 describe('chart files', () => {

@@ -65,6 +65,6 @@ async function runTask({ name, readResult }: ImportTask): Promise<ImportResult> 
   try {
     return await readResult();
   } catch (error) {
-    return { failures: [{ sourceName: name, message: describeImportError(error) }] };
+    return { failures: [{ sourceName: name || 'Untitled', message: describeImportError(error) }] };
   }
 }

@@ -98,6 +98,8 @@ export interface ImportResult {
 export interface ImportTask {
   name: string;
   expectedCounts: Partial<ImportCounts>;
+  /** The amount of work, relative to the tasks beside it. Defaults to 1. */
+  relativeCost?: number;
   /** Prepended to the folder path of each song of this task and of its subtasks. */
   folderPath?: string[];
   /** Runs after all files, because it can refer to their songs by title. */

@@ -14,8 +14,14 @@ import { splitLines } from '../chart/sourceLines';
 import type { Key } from '../chords';
 import * as limits from '../library/limits';
 import { normalizeSearchText } from '../library/searchText';
-import type { ImportedEntry, ImportedSetlist, ImportedSong } from './importResult';
+import type { ImportedEntry, ImportedSetlist, ImportedSong, ImportFailure } from './importResult';
 import { alignKeyMode } from './keys';
+
+export const DRAWINGS_FAILURE: ImportFailure = {
+  sourceName: 'Pen drawings',
+  message:
+    "Drawings made in the other app don't carry over. Their songs were imported without them.",
+};
 
 /** A song as another app stores it. A field that is set takes precedence over the chart's header. */
 export interface SongRecord {

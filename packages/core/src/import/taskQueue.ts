@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit';
+
 import type { ImportCounts, ImportTask } from './importResult';
 
 export interface QueuedTask extends ImportTask {
@@ -28,10 +30,12 @@ export class TaskQueue {
   /** Divides the weight of `parent` among its `subtasks`, or counts it as done if it has none. */
   completeTask(parent: Pick<QueuedTask, 'folderPath' | 'weight'>, subtasks: ImportTask[]): void {
     if (subtasks.length === 0) this.completedFraction += parent.weight;
+    const getCost = (task: ImportTask): number => task.relativeCost || 1;
+    const totalCost = sumBy(subtasks, getCost);
     const tasks = subtasks.map((task) => ({
       ...task,
       folderPath: [...parent.folderPath, ...(task.folderPath ?? [])],
-      weight: parent.weight / subtasks.length,
+      weight: (parent.weight * getCost(task)) / totalCost,
     }));
     for (const task of tasks) {
       this.adjustPendingCounts(task, 1);

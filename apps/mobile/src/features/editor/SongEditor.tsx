@@ -3,13 +3,13 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { ActionNotice } from '@/components/ActionNotice';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { size, spacing } from '@/theme';
 
 import { ChartTextArea } from './ChartTextArea';
 import { ChordBar } from './ChordBar';
 import { DetailFields } from './DetailFields';
-import { DraftNotice } from './DraftNotice';
 import { EditorHeader } from './EditorHeader';
 import type { EditorSession } from './editorSession';
 import { MainFields } from './MainFields';
@@ -66,7 +66,7 @@ export function SongEditor({ session, isRestored, onReset }: SongEditorProps): R
         contentContainerStyle={styles.content}
       >
         {isRestored && (
-          <DraftNotice
+          <ActionNotice
             message="Your unsaved draft was restored."
             actionLabel="Discard"
             onPress={discardRestoredDraft}

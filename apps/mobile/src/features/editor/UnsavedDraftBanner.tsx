@@ -2,12 +2,12 @@ import { router, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ActionNotice } from '@/components/ActionNotice';
 import { findAnySongDraft } from '@/db/repositories/songDrafts';
 import { deviceValues } from '@/db/schema';
 import { useLiveQuery } from '@/db/useLiveQuery';
 import { spacing } from '@/theme';
 
-import { DraftNotice } from './DraftNotice';
 import { getEditorPath } from './editorPath';
 
 /** Links to a draft that outlived the editor, including one whose song no longer exists. */
@@ -21,7 +21,7 @@ export function UnsavedDraftBanner(): ReactNode {
   if (!draft || !isFocused) return null;
   return (
     <View style={styles.banner}>
-      <DraftNotice
+      <ActionNotice
         message={`Unsaved draft: ${draft.title.trim() || 'Untitled song'}`}
         actionLabel="Continue"
         onPress={() => router.push(getEditorPath(draft.songId))}

@@ -3,8 +3,8 @@ import { router, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ActionNotice } from '@/components/ActionNotice';
 import { useLiveQuery } from '@/db/useLiveQuery';
-import { DraftNotice } from '@/features/editor/DraftNotice';
 import { spacing } from '@/theme';
 
 import { describeOutcome } from './describeImport';
@@ -21,7 +21,7 @@ export function ImportBanner(): ReactNode {
   const status = isRunning ? 'Importing' : describeOutcome(job).title;
   return (
     <View style={styles.banner}>
-      <DraftNotice
+      <ActionNotice
         message={job.counts.songs > 0 ? `${status}: ${formatSongCount(job.counts.songs)}` : status}
         actionLabel="Review"
         onPress={() => router.navigate('/import')}

@@ -9,6 +9,7 @@ import { useLiveQuery } from '@/db/useLiveQuery';
 import { spacing } from '@/theme';
 
 import { CountRows } from './CountRows';
+import { hasImportedItems } from './describeImport';
 import { FailureCard } from './FailureCard';
 import { IMPORT_FAILURES_QUERY } from './importQueries';
 
@@ -41,7 +42,9 @@ export function ImportReport({
         </Text>
       </View>
       {children}
-      <CountRows counts={counts} totalCounts={totalCounts} />
+      {(totalCounts || hasImportedItems(counts)) && (
+        <CountRows counts={counts} totalCounts={totalCounts} />
+      )}
       {failures.length > 0 && <SectionLabel>{`Couldn't import (${failures.length})`}</SectionLabel>}
     </View>
   );

@@ -218,7 +218,7 @@ describe('an import that ends early', () => {
 
     await importThroughScreen(
       device,
-      { 'sheet.jpg': Buffer.from('ffd8ffe0', 'hex') },
+      { 'sheet.png': Buffer.from('89504e47', 'hex') },
       'Import interrupted',
     );
 

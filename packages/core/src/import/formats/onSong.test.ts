@@ -57,6 +57,12 @@ describe('OnSong songs', () => {
     expect(songs).toMatchObject([{ folderPath: ['Folk'] }]);
   });
 
+  it('says that drawings are left behind', async () => {
+    const notes = '<key>drawing</key><string>[{"path":[]}]</string>';
+    const { errors } = await readBackup({ Song: [{ ...SONG, notes }] });
+    expect(errors).toEqual([expect.stringContaining('Pen drawings')]);
+  });
+
   it('finds a file whose member is spelled differently', async () => {
     const { attachments } = await readBackup(
       { Song: [{ ...SONG, usefile: 1, filepath: "Café's Song.PDF" }] },

@@ -16,6 +16,7 @@ import { PARTIAL_FILE_MESSAGE } from '../parseJson';
 import {
   createImportedSetlist,
   createImportedSong,
+  DRAWINGS_FAILURE,
   formatLocalDate,
   getEntryCapo,
   mergeLabels,
@@ -30,7 +31,7 @@ import {
   type LinkedFile,
   type SongResult,
 } from './linkedFile';
-import { parseOnSongNotes } from './onSongNotes';
+import { hasDrawing, parseOnSongNotes } from './onSongNotes';
 import { readSqliteTables } from './sqliteTables';
 
 // Columns differ between OnSong's versions, so each is optional.
@@ -117,10 +118,12 @@ export async function importOnSongBackup(
   const songTasks = listSongTasks(listRows, songById, members, context);
   if (songTasks.length === 0) throw new ImportError(damageMessage ?? 'It has no songs.');
   const tasks = [...songTasks, ...listSetTasks(listRows, songById)];
-  if (!isDamaged && !damageMessage) return { tasks };
+  const hasDrawings = rowsByTable.get('Song')?.some((row) => hasDrawing(String(row.notes)));
+  const failures = hasDrawings ? [DRAWINGS_FAILURE] : [];
+  if (!isDamaged && !damageMessage) return { tasks, failures };
   return {
     tasks: [...tasks, ...listUnlistedFiles(listRows, members).map(createMemberTask)],
-    failures: [{ sourceName: databaseFile.name, message: PARTIAL_FILE_MESSAGE }],
+    failures: [{ sourceName: databaseFile.name, message: PARTIAL_FILE_MESSAGE }, ...failures],
   };
 }
 

@@ -28,6 +28,10 @@ export function parseOnSongNotes(text: string): OnSongNotes {
   return text.startsWith('{') ? parseJsonNotes(text) : parsePropertyList(text);
 }
 
+export function hasDrawing(notes: string): boolean {
+  return /<key>drawing<\/key>\s*<string>\[\{/.test(notes);
+}
+
 function parseJsonNotes(text: string): OnSongNotes {
   const [, notes] = attempt(() => jsonSchema.parse(JSON.parse(text)));
   if (!notes) return { stickyNotes: [] };

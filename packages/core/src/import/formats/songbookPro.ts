@@ -17,6 +17,7 @@ import { parseJson, PARTIAL_FILE_MESSAGE } from '../parseJson';
 import {
   createImportedSetlist,
   createImportedSong,
+  DRAWINGS_FAILURE,
   formatLocalDate,
   getEntryCapo,
   joinNotes,
@@ -112,6 +113,7 @@ export async function importSongbookProBackup(
   const failures = members
     .filter(({ path }) => path.startsWith('audio/'))
     .map(({ name }) => ({ sourceName: name, message: AUDIO_MESSAGE }));
+  if (/"drawingPathsBackup":"[^"]{20}/.test(text)) failures.push(DRAWINGS_FAILURE);
   if (isPartial || damageMessage) {
     failures.unshift({ sourceName: dataFile.name, message: PARTIAL_FILE_MESSAGE });
   }

@@ -1,17 +1,18 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Text } from '@/components/Text';
 import { createStyles, radius, spacing } from '@/theme';
 
-interface DraftNoticeProps {
+import { Button } from './Button';
+import { Text } from './Text';
+
+interface ActionNoticeProps {
   message: string;
   actionLabel: string;
   onPress: () => void;
 }
 
-export function DraftNotice({ message, actionLabel, onPress }: DraftNoticeProps): ReactNode {
+export function ActionNotice({ message, actionLabel, onPress }: ActionNoticeProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.notice}>
