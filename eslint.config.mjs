@@ -81,7 +81,7 @@ export default defineConfig(
   },
   { files: ['apps/mobile/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   restrictImports(
-    ['apps/mobile/{app,src}/**', 'apps/mobile/index*.tsx'],
+    ['apps/mobile/{app,share,src}/**', 'apps/mobile/index*.tsx'],
     [TOOLING_IMPORTS, ROUTE_IMPORTS, ICON_BARREL_IMPORT],
   ),
   restrictImports(

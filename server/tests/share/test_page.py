@@ -2,7 +2,10 @@ import logging
 
 import pytest
 
-PAGE_URL = f"/s/{'5e' * 16}"
+from standlight.logs import request_logger
+
+TOKEN = "5e" * 16
+PAGE_URL = f"/s/{TOKEN}"
 BROWSER_HEADERS = {"Accept": "text/html"}
 
 
@@ -27,10 +30,10 @@ async def test_the_page_forbids_indexing_and_referrers(client):
     assert response.headers["Referrer-Policy"] == "no-referrer"
 
 
-@pytest.mark.usefixtures("app")
-async def test_the_access_log_has_no_token():
-    record = logging.makeLogRecord({"msg": "%s %s %d", "args": ("GET", PAGE_URL, 200)})
+async def test_the_request_log_has_no_token(client, caplog):
+    with caplog.at_level(logging.INFO, request_logger.name):
+        await client.get(PAGE_URL, headers=BROWSER_HEADERS)
+        await client.post("/shared-content", json={"token": TOKEN})
 
-    logging.getLogger("uvicorn.access").filter(record)
-
-    assert record.getMessage() == "GET /s/[redacted] 200"
+    assert "route=/shared-content" in caplog.text
+    assert TOKEN not in caplog.text

@@ -1,4 +1,6 @@
-import { format, isThisYear, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { parseISO } from 'date-fns/parseISO';
 
 // A calendar date is `yyyy-MM-dd` text without a time zone. `parseISO` reads it as local midnight,
 // whereas `new Date(text)` reads it as UTC and shows the previous day west of Greenwich.

@@ -22,9 +22,7 @@ export function createChordProText({ songs }: ExportDocument): string {
 }
 
 /** Returns the directives for a song's fields other than its key. */
-export function formatMetadataLines(
-  song: Omit<ExportSong, 'display' | 'lyricsOnly' | 'note'>,
-): string[] {
+function formatMetadataLines(song: ExportSong): string[] {
   return formatDirectives([
     ['title', song.title],
     ['artist', song.artist],

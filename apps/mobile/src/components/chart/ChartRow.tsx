@@ -1,4 +1,4 @@
-import type { GridRow, LayoutRow, LyricRow, TextRow } from '@standlight/core';
+import type { GridRow, LayoutRow, LyricRow, TextRow } from '@standlight/core/reader';
 import { memo, type ReactNode } from 'react';
 import { type StyleProp, Text, type TextStyle, View } from 'react-native';
 

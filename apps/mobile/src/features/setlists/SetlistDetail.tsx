@@ -7,6 +7,7 @@ import { BackHeader } from '@/components/BackHeader';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryBoundary } from '@/components/QueryBoundary';
+import { ShareButton } from '@/features/share/ShareButton';
 import { spacing } from '@/theme';
 
 import { SetlistContent } from './SetlistContent';
@@ -26,19 +27,24 @@ function returnToList(): void {
 
 export function SetlistDetail({ setlistId, isEmbedded = false }: SetlistDetailProps): ReactNode {
   const query = useSetlist(setlistId);
-  const menuButton = query.data && (
-    <SetlistMenuButton
-      setlist={query.data}
-      onDuplicated={selectSetlist}
-      onDeleted={isEmbedded ? undefined : returnToList}
-    />
+  const headerButtons = query.data && (
+    <>
+      {query.data.entries.length > 0 && (
+        <ShareButton target={{ type: 'setlist', id: setlistId }} title={query.data.name} />
+      )}
+      <SetlistMenuButton
+        setlist={query.data}
+        onDuplicated={selectSetlist}
+        onDeleted={isEmbedded ? undefined : returnToList}
+      />
+    </>
   );
   return (
     <>
       {isEmbedded ? (
-        <View style={styles.paneHeader}>{menuButton}</View>
+        <View style={styles.paneHeader}>{headerButtons}</View>
       ) : (
-        <BackHeader>{menuButton}</BackHeader>
+        <BackHeader>{headerButtons}</BackHeader>
       )}
       <QueryBoundary query={query} errorTitle="Couldn't open this setlist">
         {(setlist) =>

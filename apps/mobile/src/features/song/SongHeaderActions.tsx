@@ -7,6 +7,7 @@ import { memo, type ReactNode } from 'react';
 import { IconButton } from '@/components/IconButton';
 import type { Song } from '@/db/schema';
 import { openAnnotateScreen } from '@/features/annotations/openAnnotateScreen';
+import { ShareButton } from '@/features/share/ShareButton';
 
 import { SongMenuButton } from './SongMenuButton';
 
@@ -43,6 +44,9 @@ export const SongHeaderActions = memo(function SongHeaderActions({
         label="Attachments"
         onPress={() => router.push(`/songs/${song.id}/attachments`)}
       />
+      {hasChart && (
+        <ShareButton target={{ type: 'song', id: song.id, entryId }} title={song.title} />
+      )}
       <SongMenuButton song={song} onDeleted={onDeleted} />
     </>
   );

@@ -37,7 +37,6 @@ function renderTable(segments: LayoutSegment[], { indent = 0, ...options }: RowO
   const properties = [
     options.isRightToLeft ? '<w:bidiVisual/>' : '',
     '<w:tblW w:w="0" w:type="auto"/>',
-    options.isRightToLeft ? '<w:jc w:val="start"/>' : '',
     `<w:tblInd w:w="${convertToTwips(indent)}" w:type="dxa"/>`,
     CELL_MARGINS,
   ];

@@ -1,0 +1,1 @@
+export { ShareLinksScreen as default } from '@/features/share/ShareLinksScreen';

@@ -1,0 +1,1 @@
+export { SharedPageScreen as default } from '@/features/share/SharedPageScreen';
