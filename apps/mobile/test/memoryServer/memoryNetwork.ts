@@ -28,11 +28,15 @@ class MemorySocket extends EventTarget {
     const message: Schemas['ClientMessage'] = JSON.parse(json);
     if (message.type === 'authenticate') this.authenticateClient(message.accessToken);
     if (message.type === 'ping') this.connection?.sendMessage({ type: 'pong' });
+    if (this.connection) this.server.followSessions.handleMessage(this.connection, message);
   }
 
   close(code?: number) {
     this.readyState = READY_STATE.closed;
-    if (this.connection) this.server.connections.delete(this.connection);
+    if (this.connection) {
+      this.server.connections.delete(this.connection);
+      this.server.followSessions.setFollowedBand(this.connection, null);
+    }
     this.emitEvent('close', { code });
   }
 

@@ -5,6 +5,7 @@ import type { Account, Schemas } from '@/api/types';
 
 import { FAKE_ACCOUNTS, getFakeToken } from '../../dev/fakeAuth';
 import { addFileRoutes } from './fileRoutes';
+import { FollowSessions } from './followSessions';
 import { pullChanges } from './pull';
 import { PushHandler } from './push';
 import { createErrorResponse, type MemoryResponse } from './responses';
@@ -21,6 +22,7 @@ type RouteHandler = (request: MemoryRequest) => MemoryResponse | Promise<MemoryR
 
 export interface MemoryConnection {
   account: Account;
+  followedBandId?: string | null;
   sendMessage: (message: Schemas['ServerMessage']) => void;
 }
 
@@ -33,6 +35,7 @@ export class MemoryServer {
   readonly accounts: Account[] = Object.values(FAKE_ACCOUNTS);
   readonly connections = new Set<MemoryConnection>();
   readonly store = new SyncStore(() => this.announceChange());
+  readonly followSessions = new FollowSessions(this.store, this.connections);
   private readonly routes: { pattern: RegExp; handleRequest: RouteHandler }[] = [];
   readonly fileByAttachmentId: Map<string, Uint8Array> = addFileRoutes(this);
 

@@ -1,5 +1,3 @@
-import { chunk } from 'es-toolkit';
-
 import type { ReadingLine } from '../chart';
 import type { FlowRow } from './flow';
 import { createItems } from './items';
@@ -12,7 +10,7 @@ import {
   createTextStyle,
   getChartMargin,
 } from './metrics';
-import { choosePagination, paginateItems, type Pagination } from './pagination';
+import { choosePagination, groupPages, paginateItems, type Pagination } from './pagination';
 import { createLyricMeasurer } from './tokens';
 import type { ChartLayout, LayoutOptions, LayoutPage, RoundedRect, Size } from './types';
 import { completeLyricRow } from './wrappedRows';
@@ -85,7 +83,7 @@ export function layoutChart(lines: readonly ReadingLine[], options: LayoutOption
     columnCount,
     lines,
     lineCount: lines.length,
-    pages: chunk(columns, columnCount).map((pageColumns) =>
+    pages: groupPages(pagination, input.height, options.focusLines).map((pageColumns) =>
       createPage(pageColumns, { width: viewport.width, height }, margin, pagination),
     ),
   };

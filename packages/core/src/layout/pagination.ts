@@ -1,11 +1,11 @@
-import { range } from 'es-toolkit';
+import { chunk, range } from 'es-toolkit';
 
 import { splitColumns } from './columns';
 import { BREAK_PRIORITY, createFlow, type FlowRow } from './flow';
 import type { LayoutItem } from './items';
 import type { MeasureText } from './measureText';
 import { COLUMN_GAP } from './metrics';
-import type { Size } from './types';
+import type { LineRange, Size } from './types';
 
 /** In em; about 30 characters. */
 const MIN_COLUMN_WIDTH = 14;
@@ -46,6 +46,25 @@ export function paginateItems(
   const columns = fitsOneColumn ? [rows] : splitColumns(rows, height, columnCount);
   const pageCount = Math.ceil(columns.length / columnCount);
   return { fontSize, columnCount, columnWidth, columns, pageCount, wrappedShare };
+}
+
+/** Returns the columns of each page, with the page break that `focusLines` may need. */
+export function groupPages(
+  { columns, columnCount }: Pagination,
+  height: number,
+  focusLines?: LineRange,
+): FlowRow[][][] {
+  const pages = chunk(columns, columnCount);
+  if (!focusLines) return pages;
+  const isFocused = ({ row }: FlowRow): boolean =>
+    row.lineIndex >= focusLines.firstLineIndex && row.lineIndex <= focusLines.lastLineIndex;
+  if (pages.filter((page) => page.flat().some(isFocused)).length <= 1) return pages;
+
+  const rows = columns.flat();
+  const breakIndex = rows.findIndex(isFocused);
+  return [rows.slice(0, breakIndex), rows.slice(breakIndex)].flatMap((part) =>
+    chunk(splitColumns(part, height, columnCount), columnCount),
+  );
 }
 
 function hasAcceptableWrapping(candidate: Pagination, base: Pagination): boolean {

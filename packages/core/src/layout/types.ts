@@ -13,6 +13,11 @@ export interface Size {
 
 export type Rect = Point & Size;
 
+export interface LineRange {
+  firstLineIndex: number;
+  lastLineIndex: number;
+}
+
 export interface LayoutOptions {
   /** The area for the chart in points, side margins included. Continuous mode ignores `height`. */
   viewport: Size;
@@ -24,6 +29,8 @@ export interface LayoutOptions {
    */
   mode?: 'continuous' | 'paged' | 'fitted';
   lyricsOnly?: boolean;
+  /** Unless one page has all of these lines, a new page starts with the first. */
+  focusLines?: LineRange;
   /** The space on each side of the text. Defaults to `getChartMargin(viewport.width)`. */
   margin?: number;
   /** Defaults to the widths of the bundled fonts. */

@@ -1,4 +1,4 @@
-import type { ChartLayout } from '../layout';
+import type { ChartLayout, LineRange } from '../layout';
 
 /** 1 is forward and -1 is back. */
 export type TurnDirection = 1 | -1;
@@ -23,10 +23,7 @@ export interface PlayOrder {
 }
 
 /** The reading lines on one page. Both are 0 on a page without lines. */
-export interface PageRange {
-  firstLineIndex: number;
-  lastLineIndex: number;
-}
+export type PageRange = LineRange;
 
 export function isSameSong(first: SongReference, second: SongReference): boolean {
   return first.songId === second.songId && first.entryId === second.entryId;

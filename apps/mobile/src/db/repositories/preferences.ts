@@ -15,6 +15,8 @@ export interface ReaderEntry {
   setlistName: string;
   /** The setlist is the user's own, or that of a band that they lead. */
   isEditable: boolean;
+  /** Known only from a Follow Me update, so no capo can be saved for it. */
+  isUnstored?: boolean;
   keyOverride: string | null;
   note: string | null;
   /** The reader's capo for this entry, which takes precedence over the one for the song. */

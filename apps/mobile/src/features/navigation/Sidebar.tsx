@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/Icon';
 import { Logo } from '@/components/Logo';
 import { Text } from '@/components/Text';
+import { SessionBar } from '@/features/follow/SessionBar';
 import { SidebarFolders } from '@/features/library/SidebarFolders';
 import { createStyles, fontFamily, radius, size, spacing } from '@/theme';
 
@@ -52,6 +53,7 @@ export function Sidebar({ items }: { items: TabItem[] }): ReactNode {
             );
           })}
         </View>
+        <SessionBar />
         {libraryTab && <SidebarFolders libraryTab={libraryTab} />}
       </ScrollView>
     </View>

@@ -17,14 +17,14 @@ export function PlayRecovery(): null {
   const database = useDatabase();
   const { reporting } = useServices();
   const pathname = usePathname();
-  const isPlaying = pathname === '/play';
+  const isPlaying = pathname === '/play' || pathname === '/follow';
   const isLaunchRef = useRef(true);
   const reportError = (error: unknown): void => reporting.reportError(error, 'Play Mode recovery');
 
   const saveCurrentSession = useEffectEvent(() => {
-    const { setlistId, position, returnPosition } = usePlayStore.getState();
+    const { setlistId, position, returnPosition, followedBandId } = usePlayStore.getState();
     if (!position) return;
-    const session = { setlistId, position, returnPosition };
+    const session = { setlistId, position, returnPosition, followedBandId };
     database.runTransaction((transaction) => saveSession(transaction, session)).catch(reportError);
   });
 
@@ -56,7 +56,9 @@ export function PlayRecovery(): null {
 async function reopenSavedSession(database: Database): Promise<void> {
   const session = await findSavedSession(database);
   if (!session) return;
-  const { setlistId, position } = session;
+  const { setlistId, position, followedBandId } = session;
+  if (followedBandId)
+    return router.push({ pathname: '/follow', params: { bandId: followedBandId } });
   router.push({
     pathname: '/play',
     params: setlistId ? { setlistId } : { songId: position.songId },

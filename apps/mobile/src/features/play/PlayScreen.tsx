@@ -7,6 +7,8 @@ import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
 import type { SetlistWithEntries } from '@/db/repositories/setlists';
 import { useSnapshotQuery } from '@/db/useSnapshotQuery';
+import { PlayLeaderBanner } from '@/features/follow/leader/PlayLeaderBanner';
+import { useLedBandId } from '@/features/follow/leader/useLedBandId';
 import { useSetlist } from '@/features/setlists/setlistQueries';
 
 import { NothingToPlay } from './NothingToPlay';
@@ -92,6 +94,23 @@ interface CurrentSongBoundaryProps {
 
 function CurrentSongBoundary({ liveEntries, position }: CurrentSongBoundaryProps): ReactNode {
   const { currentItem, entries, isLoading } = usePlayItems(liveEntries, position);
-  if (!currentItem) return isLoading ? <LoadingState /> : <NothingToPlay reason="missingSong" />;
-  return <Player position={position} currentItem={currentItem} entries={entries} />;
+  const ledBandId = useLedBandId();
+  const fallback = isLoading ? <LoadingState /> : <NothingToPlay reason="missingSong" />;
+  return (
+    <>
+      {ledBandId !== null && (
+        <PlayLeaderBanner bandId={ledBandId} song={currentItem?.song ?? null} />
+      )}
+      {currentItem ? (
+        <Player
+          position={position}
+          currentItem={currentItem}
+          entries={entries}
+          hasBanner={ledBandId !== null}
+        />
+      ) : (
+        fallback
+      )}
+    </>
+  );
 }

@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 // The bars have fixed heights, so that neither the controls nor a long title reflow the page.
 export const HEADER_HEIGHT = 68;
 export const FOOTER_HEIGHT = 44;
+export const BANNER_HEIGHT = 48;
 /** The largest system font scale that those heights hold. */
 export const MAX_BAR_FONT_SCALE = 1.3;
 

@@ -1,4 +1,9 @@
-import { formatKey, getSoundingKey, type SongReference } from '@standlight/core';
+import {
+  formatKey,
+  getSoundingKey,
+  type LeaderPosition,
+  type SongReference,
+} from '@standlight/core';
 
 import type { ReaderState } from '@/db/repositories/preferences';
 import type { SetlistWithEntries } from '@/db/repositories/setlists';
@@ -9,6 +14,8 @@ export interface PlayItem extends SongReference {
   song: Song;
   note: string | null;
   readerState: ReaderState;
+  /** In Follow Me, the lines to keep on one page. */
+  leaderPosition?: LeaderPosition;
 }
 
 export function listPlayItems(setlist: SetlistWithEntries | null): PlayItem[] {

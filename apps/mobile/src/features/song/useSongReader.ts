@@ -62,7 +62,7 @@ export function useSongReader(song: Song, state: ReaderState): SongReader {
   }
 
   function setCapo(fret: number): void {
-    if (entry && (entry.keyOverride !== null || entry.capo !== null)) {
+    if (entry && !entry.isUnstored && (entry.keyOverride !== null || entry.capo !== null)) {
       void writeOptimistically(
         (cached) => mergeEntry(cached, { id: entry.id, capo: fret }),
         (transaction) => updateEntryCapo(transaction, entry.id, fret),

@@ -6,6 +6,7 @@ import Animated, {
   type SharedValue,
   useAnimatedReaction,
   useSharedValue,
+  withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -24,13 +25,18 @@ interface ScrollingPageProps {
   lineIndex: number;
   secondsPerScreen: number;
   isRunning: boolean;
+  /** The page also scrolls to each new `lineIndex`. */
+  isFollowing: boolean;
 }
+
+const FOLLOW_TIMING = { duration: 300 };
 
 /** A song as one continuous page, in the type size of its fitted pages. */
 export function ScrollingPage({
   song,
   chart,
   lineIndex,
+  isFollowing,
   ...motion
 }: ScrollingPageProps): ReactNode {
   const layout = useMemo(() => {
@@ -44,6 +50,9 @@ export function ScrollingPage({
   const offset = useSharedValue(lineOffset);
   const scrollToLine = useEffectEvent(() => offset.set(lineOffset));
   useEffect(() => scrollToLine(), [layout]);
+  useEffect(() => {
+    if (isFollowing) offset.set(withTiming(lineOffset, FOLLOW_TIMING));
+  }, [offset, isFollowing, lineOffset]);
   useTopLineReporting(layout, offset);
 
   const { range, setScrollY } = useRenderRange(viewportHeight, lineOffset);

@@ -22,7 +22,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { DRAG_THRESHOLD } from '../metrics';
-import { stopScrolling, usePlayStore } from '../playStore';
+import { stopScrolling, takeOverScrolling, usePlayStore } from '../playStore';
 
 /** Long enough for the eye to follow the line that it was reading. */
 const TURN_DURATION_MS = 250;
@@ -72,6 +72,10 @@ export function useAutoScroll(options: AutoScrollOptions): AutoScroll {
       'worklet';
       cancelAnimation(offset);
       remainingPauseMs.set(Infinity);
+    },
+    onActivate: () => {
+      'worklet';
+      scheduleOnRN(takeOverScrolling);
     },
     onUpdate: ({ changeY }) => {
       'worklet';

@@ -1,0 +1,1 @@
+export { FollowerScreen as default } from '@/features/follow/follower/FollowerScreen';
