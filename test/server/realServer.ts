@@ -26,6 +26,7 @@ export interface RealServer {
   url: string;
   api: ApiProcess;
   mailbox: Mailbox;
+  fileDirectory: string;
   /** Starts a further API process on the same database and Redis. */
   addApiProcess: () => Promise<ApiProcess>;
   /** Runs Python in server/ with this server's settings, and returns its output. */
@@ -105,6 +106,7 @@ export async function startRealServer(settings: Record<string, string> = {}): Pr
     url: api.url,
     api,
     mailbox: createMailbox(mailDirectory),
+    fileDirectory: options.env.FILE_DIRECTORY,
     addApiProcess: async () => startApiProcess(await getPort()),
     runPython,
     stopServer: async () => {

@@ -191,6 +191,29 @@ describe.each([
     await expect(listRevisions(stranger)).rejects.toMatchObject({ status: 404 });
   });
 
+  it("lists a member's band without its invite code", async () => {
+    const leader = await server.createUser();
+    const id = await server.createBand(leader, user);
+
+    const members = [
+      { userId: leader.account.id, role: 'leader' },
+      { userId: user.account.id, role: 'member', displayName: user.account.displayName },
+    ];
+    expect((await pullPage()).bands).toMatchObject([
+      { id, role: 'member', leaderId: leader.account.id, inviteCode: null, members },
+    ]);
+  });
+
+  it("refuses a member's band setlist", async () => {
+    const libraryId = await server.createBand(await server.createUser(), user);
+
+    const response = await pushChanges(
+      buildChange(user.account, 'setlist', { name: 'Fair' }, { libraryId }),
+    );
+
+    expect(response.results).toMatchObject([{ status: 403 }]);
+  });
+
   it('refuses a bad cursor', async () => {
     await expect(pullPage('yesterday')).rejects.toMatchObject({ code: 'invalid_cursor' });
   });
@@ -209,5 +232,47 @@ describe.each([
     await pushChanges(buildEdit({ tempo: 90 }, 2000));
 
     await expect.poll(() => messageTypes, SOCKET_TIMEOUT).toContain('library.changed');
+  });
+
+  describe('files', () => {
+    const content = '%PDF-1.7';
+    let url: string;
+
+    const sendRequest = (method: string, body?: string, { http, accessToken } = user) =>
+      http.request({
+        method,
+        url,
+        data: body && new TextEncoder().encode(body),
+        headers: { Authorization: `Bearer ${accessToken}` },
+        responseType: 'arraybuffer',
+        validateStatus: null,
+      });
+
+    beforeEach(async () => {
+      const file = { kind: 'pdf', fileName: 'lead.pdf', sizeBytes: content.length, createdAt: 1 };
+      const change = buildChange(user.account, 'attachment', { songId, ...file });
+      await pushChanges(change);
+      url = `/files/${change.entityId}`;
+    });
+
+    it('serves an uploaded file at its remotePath', async () => {
+      expect((await sendRequest('put', content)).status).toBe(204);
+
+      expect((await pullPage()).records.attachment).toMatchObject([{ remotePath: url }]);
+      expect(Buffer.from((await sendRequest('get')).data).toString()).toBe(content);
+    });
+
+    it.each([
+      ['%PDF-', 422],
+      ['<html />', 415],
+    ])('refuses the upload %s with status %d', async (body, expectedStatus) => {
+      expect((await sendRequest('put', body)).status).toBe(expectedStatus);
+    });
+
+    it("hides another user's file", async () => {
+      await sendRequest('put', content);
+
+      expect((await sendRequest('get', undefined, await server.createUser())).status).toBe(404);
+    });
   });
 });

@@ -1,5 +1,6 @@
 export * from './fileName';
 export * from './folderTree';
+export * from './formatCount';
 export * from './instrument';
 export * from './limits';
 export * from './lyricExcerpt';

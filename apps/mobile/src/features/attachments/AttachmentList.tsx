@@ -64,7 +64,8 @@ export function AttachmentList({ reader, attachments }: AttachmentListProps): Re
         ))}
       </ListSection>
       <Text variant="metadata" color="textTertiary">
-        Tap a file to read it, here and in Play Mode. Photos turn like pages, in this order.
+        Tap a file to read it, or open its menu to convert it to a chart. Photos turn like pages, in
+        this order.
       </Text>
     </ScreenScrollView>
   );

@@ -45,7 +45,7 @@ function SongAttachments({ reader }: { reader: SongReader }): ReactNode {
             <EmptyState
               icon={Paperclip}
               title="No attachments yet"
-              message={`Add sheet music or a photo of a chart, up to ${formatFileSize(MAX_ATTACHMENT_BYTES)}. Read it on stage, or convert it to a chart you can transpose.`}
+              message={`Add a sheet of up to ${formatFileSize(MAX_ATTACHMENT_BYTES)}. Read it on stage, or convert it to a chart you can transpose.`}
             />
           )
         }

@@ -1,4 +1,5 @@
-import { uniqBy } from 'es-toolkit';
+import { formatCount } from '@standlight/core';
+import { compact, uniqBy } from 'es-toolkit';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,8 +14,12 @@ import { useFileSync } from './FileSyncProvider';
 import { StatusLine } from './StatusLine';
 import { useTransferStatus } from './useTransferStatus';
 
-function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+function describeReadiness(chartCount: number, fileCount: number): string {
+  const counts = compact([
+    chartCount > 0 && formatCount(chartCount, 'chart'),
+    fileCount > 0 && formatCount(fileCount, 'file'),
+  ]);
+  return counts.length > 0 ? `Ready offline: ${counts.join(', ')}` : 'Ready offline';
 }
 
 /** Says whether each chart and file of `songs` is on this device. */
@@ -26,9 +31,8 @@ export function OfflineReadiness({ songs }: { songs: Song[] }): ReactNode {
   const [firstMissingFile] = missingFiles;
   if (firstMissingFile) return <MissingFiles firstFile={firstMissingFile} files={missingFiles} />;
 
-  const counts = [formatCount(uniqueSongs.filter((song) => song.body !== '').length, 'chart')];
-  if (attachments?.length) counts.push(formatCount(attachments.length, 'file'));
-  const label = `Ready offline: ${counts.join(', ')}`;
+  const chartCount = uniqueSongs.filter((song) => song.body !== '').length;
+  const label = describeReadiness(chartCount, attachments?.length ?? 0);
   return (
     <View style={styles.status}>
       {attachments && <StatusLine icon={CircleCheck} color="success" label={label} />}

@@ -5,7 +5,15 @@ import { PixelRatio } from 'react-native';
 import { listAttachments, type LocalAttachment } from '@/db/repositories/attachments';
 import { type Attachment, attachments } from '@/db/schema';
 import { type LiveQuery, useLiveQuery } from '@/db/useLiveQuery';
+import { PdfError } from '@/services/pdf/pdfTypes';
 import type { Services } from '@/services/types';
+
+const FILE_QUERY_OPTIONS = {
+  staleTime: Infinity,
+  // The system can terminate the PDF web view, and the next request starts a new one.
+  retry: (failureCount: number, error: Error) => failureCount < 1 && !(error instanceof PdfError),
+  retryDelay: 0,
+};
 
 export function buildAttachmentsQuery(songIds: string[]): LiveQuery<Attachment[]> {
   return {
@@ -27,7 +35,7 @@ export function buildPageCountQuery(
   return {
     queryKey: ['pageCount', id, localPath],
     queryFn: kind === 'pdf' && localPath ? () => pdf.countPages(localPath) : skipToken,
-    staleTime: Infinity,
+    ...FILE_QUERY_OPTIONS,
   };
 }
 
@@ -48,6 +56,6 @@ export function buildPageImageQuery(
       kind === 'pdf'
         ? pdf.renderPage(localPath, { pageIndex, maxSize }, signal)
         : fileStorage.getFileUri(localPath),
-    staleTime: Infinity,
+    ...FILE_QUERY_OPTIONS,
   };
 }

@@ -39,7 +39,7 @@ it("opens Paste Import with a PDF's text layer, also offline", async () => {
 
   await startConversion();
 
-  expect(await screen.findByDisplayValue(`G\n${LYRIC}`)).toBeVisible();
+  expect(await screen.findByLabelText('Pasted text')).toHaveTextContent(`G ${LYRIC}`);
 });
 
 it("sends a scan to the server, despite a scanner's stamp", async () => {
@@ -49,7 +49,7 @@ it("sends a scan to the server, despite a scanner's stamp", async () => {
 
   await startConversion();
 
-  expect(await screen.findByDisplayValue(`D\n${LYRIC}`)).toBeVisible();
+  expect(await screen.findByLabelText('Pasted text')).toHaveTextContent(`D ${LYRIC}`);
 });
 
 it.each([

@@ -5,7 +5,7 @@ import { showToast } from '@/components/toast/toastStore';
 import { isLocalAttachment } from '@/db/repositories/attachments';
 import type { Attachment } from '@/db/schema';
 import { useOpenPasteImport } from '@/features/paste/useOpenPasteImport';
-import type { SongReading } from '@/features/song/songReading';
+import type { SongReader } from '@/features/song/useSongReader';
 
 import { ConvertSheet } from './ConvertSheet';
 
@@ -13,7 +13,9 @@ import { ConvertSheet } from './ConvertSheet';
 export function useConvertToChart({
   song,
   display,
-}: SongReading): (attachment: Attachment) => Promise<void> {
+  preference,
+  updatePreference,
+}: SongReader): (attachment: Attachment) => Promise<void> {
   const { showDialog } = useDialogs();
   const openPasteImport = useOpenPasteImport();
   return async (attachment) => {
@@ -26,6 +28,8 @@ export function useConvertToChart({
     ));
     if (!chart) return;
     const songId = display.lines.length === 0 ? song.id : undefined;
+    // The song then opens on its new chart.
+    if (songId && preference.attachmentId) updatePreference({ attachmentId: null });
     await openPasteImport({ text: chart.text, title: chart.title || song.title, songId });
   };
 }

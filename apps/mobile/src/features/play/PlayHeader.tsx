@@ -45,7 +45,7 @@ export const PlayHeader = memo(function PlayHeader({
       )}
       <Pressable
         role="button"
-        aria-label={`${title}, ${subtitle}. ${areControlsVisible ? 'Hide' : 'Show'} controls`}
+        aria-label={`${[title, subtitle].filter(Boolean).join(', ')}. ${areControlsVisible ? 'Hide' : 'Show'} controls`}
         onPress={toggleControls}
         style={({ pressed }) => [styles.texts, pressed && styles.pressed]}
       >

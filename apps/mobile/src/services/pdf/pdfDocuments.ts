@@ -16,6 +16,8 @@ import type { PdfRequest, RangeReader } from './pdfTypes';
 
 interface OpenDocument {
   task: PDFDocumentLoadingTask;
+  /** `null` while it opens, because a reopening would read those bytes again. */
+  loadedBytes: number | null;
   /** PDF.js has no channel for a failed read, so this rejects the running operation instead. */
   onReadError?: (error: unknown) => void;
 }
@@ -24,6 +26,8 @@ interface OpenDocument {
 const MAX_OPEN_DOCUMENTS = 3;
 /** Opening a PDF reads one chunk for each page's dictionary, so chunks are small. */
 const RANGE_CHUNK_BYTES = 16 * 1024;
+/** PDF.js never frees a range that it has read, so a document is closed past this size. */
+const MAX_LOADED_BYTES = 16 * 1024 * 1024;
 
 /** In order of use, the least recent first. */
 const documentById = new Map<string, OpenDocument>();
@@ -34,7 +38,7 @@ class EmbeddedDataFactory {
   }
 }
 
-/** Calls `runOperation` with the document of `request`, which stays open unless it fails. */
+/** Calls `runOperation` with the document of `request`, and keeps that open for reuse. */
 export async function runWithDocument<Result>(
   request: PdfRequest,
   readRange: RangeReader<Uint8Array>,
@@ -48,11 +52,18 @@ export async function runWithDocument<Result>(
   try {
     return await new Promise((resolve, reject) => {
       document.onReadError = reject;
-      document.task.promise.then(runOperation).then(resolve, reject);
+      document.task.promise
+        .then((pdf) => {
+          document.loadedBytes ??= 0;
+          return runOperation(pdf);
+        })
+        .then(resolve, reject);
     });
   } catch (error) {
     closeDocument(documentId);
     throw error;
+  } finally {
+    if ((document.loadedBytes ?? 0) > MAX_LOADED_BYTES) closeDocument(documentId);
   }
 }
 
@@ -62,6 +73,7 @@ function openDocument(
 ): OpenDocument {
   const range = new PDFDataRangeTransport(sizeBytes, null);
   const document: OpenDocument = {
+    loadedBytes: null,
     task: getDocument({
       range,
       rangeChunkSize: RANGE_CHUNK_BYTES,
@@ -72,6 +84,7 @@ function openDocument(
     }),
   };
   range.requestDataRange = (start, end) => {
+    if (document.loadedBytes !== null) document.loadedBytes += end - start;
     readRange(documentId, start, end)
       .then((bytes) => range.onDataRange(start, bytes))
       .catch((error: unknown) => document.onReadError?.(error));

@@ -1,7 +1,7 @@
 import { fromByteArray } from 'base64-js';
 import { withTimeout } from 'es-toolkit';
 import type { DOMProps } from 'expo/dom';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
@@ -53,12 +53,10 @@ export const sendPdfRequest: PdfTransport = async (request, readRange) => {
   }
 };
 
-/** The app's binary contains PDF.js. */
-export async function cachePdfEngine(): Promise<void> {}
-
 /** Mount it once. It starts the hidden web view at the first request. */
 export function PdfHost(): ReactNode {
   const { job, crashCount } = useJobStore();
+  useEffect(() => discardWebView, []);
   if (!job) return null;
   return (
     <View aria-hidden style={styles.host}>

@@ -9,11 +9,6 @@ export const sendPdfRequest: PdfTransport = async (request, readRange) => {
   return handlePdfRequest(request, readRange);
 };
 
-/** Call it while online, so that a downloaded PDF opens offline. Opening one reports a failure. */
-export async function cachePdfEngine(): Promise<void> {
-  await import('./pdfEngine').catch(() => undefined);
-}
-
 /** A browser runs PDF.js in the page itself. */
 export function PdfHost(): null {
   return null;

@@ -9,7 +9,6 @@ import {
   type LocalAttachment,
 } from '@/db/repositories/attachments';
 import type { Attachment } from '@/db/schema';
-import { cachePdfEngine } from '@/services/pdf/pdfTransport';
 import type { Services } from '@/services/types';
 
 import type { SyncEngine } from '../syncEngine';
@@ -88,7 +87,6 @@ export class FileSync {
 
   private async runDownload(attachment: Attachment, signal: AbortSignal): Promise<void> {
     this.downloadFailureStore.setState({ [attachment.id]: undefined });
-    if (attachment.kind === 'pdf') await cachePdfEngine();
     try {
       await downloadAttachment(this.options, attachment, signal);
     } catch (error) {

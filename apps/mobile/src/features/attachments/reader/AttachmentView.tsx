@@ -80,12 +80,17 @@ export function AttachmentView(props: AttachmentViewProps): ReactNode {
           />
         )}
       </View>
-      <AttachmentToolbar {...props} />
+      <AttachmentToolbar {...props} visibleFile={files[pageIndex] ?? attachment} />
     </>
   );
 }
 
-function AttachmentToolbar({ reader, attachments, attachment }: AttachmentViewProps): ReactNode {
+function AttachmentToolbar({
+  reader,
+  attachments,
+  attachment,
+  visibleFile,
+}: AttachmentViewProps & { visibleFile: Attachment }): ReactNode {
   const { showMenu } = useDialogs();
   const convertToChart = useConvertToChart(reader);
   const items = buildSourceItems({
@@ -97,7 +102,7 @@ function AttachmentToolbar({ reader, attachments, attachment }: AttachmentViewPr
   const convertProps = {
     icon: ScanText,
     label: 'Convert to chart',
-    onPress: () => convertToChart(attachment),
+    onPress: () => convertToChart(visibleFile),
   };
   return (
     <BottomBar>

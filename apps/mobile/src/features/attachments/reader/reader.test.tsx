@@ -8,7 +8,7 @@ import { advanceTime, expectPage, tapPage } from '@test/playMode';
 import { pressButton, renderApp, restartApp } from '@test/renderApp';
 import { createTestDevice, syncDevice, type TestDevice } from '@test/testDevice';
 import { setWindowSize } from '@test/windowSize';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { deleteEntities } from '@/db/entityWrites';
 import { listAttachments } from '@/db/repositories/attachments';
@@ -142,9 +142,9 @@ describe('Play Mode', () => {
     await expectPage('Score', 'Page 1 of 3');
 
     await act(async () => device.setOnline(true));
-    await waitFor(async () => expect(await listAttachments(device.database, [songId])).toEqual([]));
-    await advanceTime(100);
+    await advanceTime(1000);
 
+    expect(await listAttachments(device.database, [songId])).toEqual([]);
     await expectPage('Score', 'Page 1 of 3');
   });
 });
