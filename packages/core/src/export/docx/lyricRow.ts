@@ -10,8 +10,9 @@ type RowOptions = ParagraphOptions & { fontSize: number };
 const NO_BREAK_SPACE = '\u00a0';
 const LEFT_TO_RIGHT_MARK = '\u200e';
 const CHORD_ONLY_SEPARATOR = '   ';
-/** In points. Absorbs rounding, which would wrap a cell's last letter. */
-const CELL_WIDTH_TOLERANCE = 0.3;
+/** In points. These absorb a viewer's rounding, which would wrap a cell's text. */
+const MID_WORD_TOLERANCE = 0.3;
+const WORD_END_TOLERANCE = 1.5;
 const FALLBACK_WIDTH_SCALE = 1.05;
 
 const CELL_MARGINS =
@@ -30,22 +31,20 @@ export function renderLyricRow(row: LyricRow, options: RowOptions): string {
     const symbols = segments.flatMap(({ symbol }) => symbol?.text ?? []);
     return renderParagraph('Chord', symbols.join(CHORD_ONLY_SEPARATOR), options);
   }
-  return renderTable(segments, options) + renderTableSeparator(options);
+  return renderTable(row, options) + renderTableSeparator(options);
 }
 
-function renderTable(segments: LayoutSegment[], { indent = 0, ...options }: RowOptions): string {
+function renderTable(row: LyricRow, { indent = 0, ...options }: RowOptions): string {
   const properties = [
     options.isRightToLeft ? '<w:bidiVisual/>' : '',
     '<w:tblW w:w="0" w:type="auto"/>',
     `<w:tblInd w:w="${convertToTwips(indent)}" w:type="dxa"/>`,
     CELL_MARGINS,
   ];
-  // Word fits each column to its content. Other programs use these widths.
-  const columns = segments.map((segment) => {
-    const width = measureSegment(segment) * options.fontSize + CELL_WIDTH_TOLERANCE;
-    return `<w:gridCol w:w="${convertToTwips(width)}"/>`;
-  });
-  const cells = segments.map((segment) => renderCell(segment, options));
+  const columns = getColumnWidths(row, options.fontSize).map(
+    (width) => `<w:gridCol w:w="${convertToTwips(width)}"/>`,
+  );
+  const cells = row.segments.map((segment) => renderCell(segment, options));
   return (
     `<w:tbl><w:tblPr>${properties.join('')}</w:tblPr><w:tblGrid>${columns.join('')}</w:tblGrid>` +
     `<w:tr><w:trPr><w:cantSplit/></w:trPr>${cells.join('')}</w:tr></w:tbl>`
@@ -73,6 +72,16 @@ function renderCell({ symbol, text }: LayoutSegment, options: RowOptions): strin
 function renderTableSeparator({ isKeptWithNext }: RowOptions): string {
   const spacing = '<w:spacing w:after="0" w:line="20" w:lineRule="exact"/>';
   return `<w:p><w:pPr>${isKeptWithNext ? '<w:keepNext/>' : ''}${spacing}<w:rPr><w:vanish/></w:rPr></w:pPr></w:p>`;
+}
+
+/** Word fits each column to its content, and other programs use these widths in points. */
+function getColumnWidths({ segments, width: rowWidth }: LyricRow, fontSize: number): number[] {
+  const widths = segments.map((segment) => {
+    const tolerance = segment.text.endsWith(' ') ? WORD_END_TOLERANCE : MID_WORD_TOLERANCE;
+    return measureSegment(segment) * fontSize + tolerance;
+  });
+  const unusedWidth = Math.max(0, rowWidth - sum(widths));
+  return widths.map((width, index) => (index === widths.length - 1 ? width + unusedWidth : width));
 }
 
 function measureSegment({ symbol, text }: LayoutSegment): number {
