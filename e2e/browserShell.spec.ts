@@ -51,6 +51,16 @@ test.describe('offline after one visit', () => {
   });
 });
 
+test('a share page comes from the server although the app is cached', async ({ openDevice }) => {
+  const page = await openDevice({ serviceWorkers: 'allow' });
+  await page.goto('/');
+  await waitForOfflineShell(page);
+
+  const response = await page.goto('/s/unknown');
+
+  expect(response?.headers()['x-robots-tag']).toContain('noindex');
+});
+
 test.describe('a second tab', () => {
   let secondTab: Page;
 

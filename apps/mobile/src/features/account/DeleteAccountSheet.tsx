@@ -51,8 +51,8 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactN
   return (
     <Sheet title="Delete your account?" footer={footer} onClose={onClose}>
       <Text color="textSecondary">
-        This deletes your songs, setlists, files and share links, and the annotations on this
-        device.
+        This deletes your songs, setlists, files and shared links, and the marks that you drew on
+        this device.
       </Text>
       <Text color="textSecondary">
         Bandmates keep what you shared. A band that you lead passes to its longest-standing member.

@@ -159,7 +159,7 @@ describe('signing out', () => {
 
     await chooseRemoval();
 
-    expect(await screen.findByText(/^You will lose 1 annotation/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^You will lose 1 mark/)).toBeOnTheScreen();
   });
 
   it("removes the account's database and files on request, and no others", async () => {

@@ -16,8 +16,8 @@ export function listSignOutWarnings(
     return unsentItems ? [`${unsentItems} won't sync until you sign in here again.`] : [];
   }
   return compact([
-    unsentItems && `You will lose ${unsentItems} that didn't sync yet.`,
+    unsentItems && `You will lose ${unsentItems} not yet synced.`,
     annotationCount > 0 &&
-      `You will lose ${formatCount(annotationCount, 'annotation')}. Annotations stay on this device and never sync.`,
+      `You will lose ${formatCount(annotationCount, 'mark')} drawn on your charts. Marks never sync.`,
   ]);
 }
