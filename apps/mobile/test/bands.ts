@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { FAKE_ACCOUNTS } from '../dev/fakeAuth';
+import type { MemoryServer } from './memoryServer/memoryServer';
+import type { MemoryResponse } from './memoryServer/responses';
 import { createTestDevice, syncDevice, type TestDevice } from './testDevice';
 
 /** Creates a band on the devices' common server and syncs them. The first device leads it. */
@@ -20,4 +22,20 @@ export async function createBandDevices() {
   const { server } = leader;
   const member = await createTestDevice({ account: FAKE_ACCOUNTS.singer, server, isOnline: true });
   return { leader, member, server, bandId: await seedBand([leader, member]) };
+}
+
+/**
+ * The in-memory server has no band routes: a test states the one request that it expects, such as
+ * "post /bands", and its effect. The returned mock receives the request's body.
+ */
+export function stubRoute(
+  server: MemoryServer,
+  route: string,
+  applyEffect: () => MemoryResponse = () => ({ status: 204 }),
+) {
+  const handleRequest = jest.fn<MemoryResponse, [unknown]>(applyEffect);
+  server.addRoute(new RegExp(`^${route}$`), ({ config }) =>
+    handleRequest(JSON.parse(config.data ?? 'null')),
+  );
+  return handleRequest;
 }

@@ -1,17 +1,18 @@
-import { clamp, isEqual, sumBy } from 'es-toolkit';
+import { clamp, isEqual, noop, sumBy } from 'es-toolkit';
 
 import { ApiError } from '@/api/errors';
 import type { Schemas } from '@/api/types';
 import type { Transaction } from '@/db/database';
-import { replaceBands } from '@/db/repositories/bands';
 import { getSyncState, saveSyncState } from '@/db/repositories/syncState';
 
+import { applyBands } from './bands';
 import { moveAnnotationsToCopies } from './personalCopy';
 import { applyRecords } from './records';
 import { applyLibraries, applyRemovals } from './removals';
 import { ENTITY_TYPES, SYNC_REQUEST_TIMEOUT_MS, type SyncContext } from './syncContext';
 
-type Page = Schemas['PullResponse'];
+/** The two times are on the device's clock. */
+type Page = Schemas['PullResponse'] & { requestTime: number; responseTime: number };
 
 export interface PullProgress {
   isFirstPull: boolean;
@@ -28,31 +29,25 @@ export async function pullChanges(
   onProgress?: (progress: PullProgress) => void,
 ): Promise<void> {
   const { database } = context;
-  let state = await getSyncState(database);
-  const isFirstPull = !state.isFirstPullComplete;
+  const { cursor, isFirstPullComplete } = await getSyncState(database);
+  const isFirstPull = !isFirstPullComplete;
   if (isFirstPull) onProgress?.({ isFirstPull, fraction: 0 });
 
-  let receivedCount = 0;
+  let storedCount = 0;
+  let page = await fetchPage(context, cursor);
   while (true) {
-    const requestTime = database.getDeviceTime();
-    const page = await fetchPage(context, state.cursor);
-    const { cursor, serverTime, remainingCount } = page;
-    // The server read its clock during the request. An offset within those bounds is kept.
-    const minOffsetMs = serverTime - database.getDeviceTime();
-    const nextState = {
-      cursor,
-      clockOffsetMs: clamp(state.clockOffsetMs, minOffsetMs, serverTime - requestTime),
-      isFirstPullComplete: state.isFirstPullComplete || remainingCount === 0,
-    };
+    // The next page downloads while this one is stored. The await below throws its failure.
+    const nextPage = page.remainingCount > 0 ? fetchPage(context, page.cursor) : null;
+    nextPage?.catch(noop);
     await database.runTransaction(async (transaction) => {
       await applyPage(transaction, page);
-      if (!isEqual(nextState, state)) await saveSyncState(transaction, nextState);
+      await advanceSyncState(transaction, page);
     });
-    if (remainingCount === 0) return;
+    if (!nextPage) return;
 
-    state = nextState;
-    receivedCount += sumBy(ENTITY_TYPES, (entityType) => page.records[entityType].length);
-    onProgress?.({ isFirstPull, fraction: receivedCount / (receivedCount + remainingCount) });
+    storedCount += sumBy(ENTITY_TYPES, (entityType) => page.records[entityType].length);
+    onProgress?.({ isFirstPull, fraction: storedCount / (storedCount + page.remainingCount) });
+    page = await nextPage;
   }
 }
 
@@ -60,14 +55,29 @@ async function applyPage(transaction: Transaction, page: Page): Promise<void> {
   await applyRecords(transaction, page.records);
   await applyRemovals(transaction, page.removals);
   await applyLibraries(transaction, page);
-  await replaceBands(transaction, page.bands);
+  await applyBands(transaction, page.bands);
   if (page.remainingCount === 0) await moveAnnotationsToCopies(transaction);
 }
 
+async function advanceSyncState(transaction: Transaction, page: Page): Promise<void> {
+  const { cursor, remainingCount, serverTime, requestTime, responseTime } = page;
+  const state = await getSyncState(transaction);
+  const nextState = {
+    cursor,
+    // The server read its clock during the request. An offset within those bounds is kept.
+    clockOffsetMs: clamp(state.clockOffsetMs, serverTime - responseTime, serverTime - requestTime),
+    isFirstPullComplete: state.isFirstPullComplete || remainingCount === 0,
+  };
+  if (!isEqual(nextState, state)) await saveSyncState(transaction, nextState);
+}
+
 async function fetchPage(context: SyncContext, since: string | null): Promise<Page> {
-  const { api, signal } = context;
+  const { database, api, signal } = context;
+  const requestTime = database.getDeviceTime();
   try {
-    return await api.get('/sync', { query: { since }, signal, timeoutMs: SYNC_REQUEST_TIMEOUT_MS });
+    const options = { query: { since }, signal, timeoutMs: SYNC_REQUEST_TIMEOUT_MS };
+    const response = await api.get('/sync', options);
+    return { ...response, requestTime, responseTime: database.getDeviceTime() };
   } catch (error) {
     // Starting over is safe, because absence from a pull never deletes a row.
     const isCursorInvalid = error instanceof ApiError && error.code === 'invalid_cursor';

@@ -75,3 +75,25 @@ it('sends nothing after it is stopped', async () => {
 
   expect(await countPendingChanges(phone.database)).toBe(1);
 });
+
+describe('syncNow', () => {
+  it('resolves only after the outbox is sent', async () => {
+    engine.startSyncing();
+    await addSong(phone);
+
+    await engine.syncNow();
+
+    expect(await countPendingChanges(phone.database)).toBe(0);
+  });
+
+  it('rejects if the cycle fails', async () => {
+    phone.server.addRoute(/sync/, () => ({ status: 503 }));
+    engine.startSyncing();
+
+    await expect(engine.syncNow()).rejects.toMatchObject({ name: 'OfflineError' });
+  });
+
+  it('rejects while the engine is stopped', async () => {
+    await expect(engine.syncNow()).rejects.toMatchObject({ code: 'unauthorized' });
+  });
+});

@@ -3,7 +3,7 @@ import { random } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ApiClient } from '@/api/client';
-import { isUnauthorizedError, OfflineError } from '@/api/errors';
+import { ApiError, isUnauthorizedError, OfflineError } from '@/api/errors';
 import type { Database } from '@/db/database';
 import { countPendingChanges } from '@/db/repositories/outbox';
 import { outbox } from '@/db/schema';
@@ -27,10 +27,20 @@ interface SyncEngineOptions {
   reporting: Reporting;
 }
 
+interface CycleWaiter {
+  resolve: () => void;
+  reject: (error: unknown) => void;
+}
+
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 /** Covers networks that block the socket, and with it `library.changed`. */
 const POLL_INTERVAL_MS = 120_000;
+
+/** The engine is stopped only while the account has no valid session. */
+function createStoppedError(): ApiError {
+  return new ApiError(401, { code: 'unauthorized', message: 'The sync engine is stopped.' });
+}
 
 /** Decides when to sync, runs one cycle of push and pull at a time, and publishes the status. */
 export class SyncEngine {
@@ -43,6 +53,7 @@ export class SyncEngine {
   private unsubscribe: (() => void) | null = null;
   private cycleController: AbortController | null = null;
   private isSyncRequested = false;
+  private readonly waiters: CycleWaiter[] = [];
   private failureCount = 0;
   private timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -64,12 +75,22 @@ export class SyncEngine {
     this.unsubscribe = null;
     this.cycleController?.abort();
     clearTimeout(this.timer);
+    this.rejectWaiters(createStoppedError());
   }
 
   /** Starts a cycle now, or after the running one. */
   requestSync(): void {
     this.isSyncRequested = true;
     if (!this.cycleController) void this.runRequestedCycles();
+  }
+
+  /** Resolves after a cycle that started after this call, and rejects at the first failure. */
+  syncNow(): Promise<void> {
+    if (!this.unsubscribe) return Promise.reject(createStoppedError());
+    return new Promise((resolve, reject) => {
+      this.waiters.push({ resolve, reject });
+      this.requestSync();
+    });
   }
 
   /** Also resets the backoff, and abandons a request that may be waiting on a dead network. */
@@ -86,8 +107,10 @@ export class SyncEngine {
       this.isSyncRequested = false;
       this.cycleController = new AbortController();
       const { signal } = this.cycleController;
+      const waiterCount = this.waiters.length;
       try {
         await this.runCycle(signal);
+        this.waiters.splice(0, waiterCount).forEach((waiter) => waiter.resolve());
       } catch (error) {
         if (!signal.aborted) this.handleFailure(error);
       }
@@ -124,6 +147,11 @@ export class SyncEngine {
     }
     this.failureCount += 1;
     this.statusStore.setState({ phase, firstPullProgress: null });
+    this.rejectWaiters(error);
+  }
+
+  private rejectWaiters(error: unknown): void {
+    this.waiters.splice(0).forEach((waiter) => waiter.reject(error));
   }
 
   private getNextDelay(): number {

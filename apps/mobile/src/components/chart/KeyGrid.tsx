@@ -16,16 +16,9 @@ interface KeyGridProps {
   selectedKey: Key | null;
   notation: Notation;
   onSelect: (key: Key) => void;
-  isDisabled?: boolean;
 }
 
-export function KeyGrid({
-  originalKey,
-  selectedKey,
-  notation,
-  onSelect,
-  isDisabled,
-}: KeyGridProps): ReactNode {
+export function KeyGrid({ originalKey, selectedKey, notation, onSelect }: KeyGridProps): ReactNode {
   const options = listKeys(isMinorKey(originalKey)).map((conventionalKey) => {
     const isOriginal = getKeyInterval(originalKey, conventionalKey) === 0;
     // An untransposed song is not respelled, so Gb stays Gb.
@@ -39,5 +32,5 @@ export function KeyGrid({
       onSelect: () => onSelect(key),
     };
   });
-  return <OptionGrid label="Key" options={options} isDisabled={isDisabled} />;
+  return <OptionGrid label="Key" options={options} />;
 }

@@ -2,7 +2,7 @@ import { chunk } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { createStyles, DISABLED_OPACITY, PRESSED_OPACITY, radius, size } from '@/theme';
+import { createStyles, PRESSED_OPACITY, radius, size } from '@/theme';
 
 import { Text } from '../Text';
 
@@ -18,7 +18,6 @@ interface OptionGridProps {
   /** Read by screen readers. */
   label: string;
   options: GridOption[];
-  isDisabled?: boolean;
 }
 
 const COLUMN_COUNT = 6;
@@ -26,14 +25,14 @@ const CELL_GAP = 6;
 const MAX_FONT_MULTIPLIER = 1.2;
 
 /** A single choice among keys or frets, each one tap away. */
-export function OptionGrid({ label, options, isDisabled = false }: OptionGridProps): ReactNode {
+export function OptionGrid({ label, options }: OptionGridProps): ReactNode {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
       {chunk(options, COLUMN_COUNT).map((rowOptions, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {rowOptions.map((option, index) => (
-            <OptionCell key={index} isDisabled={isDisabled} {...option} />
+            <OptionCell key={index} {...option} />
           ))}
         </View>
       ))}
@@ -46,22 +45,19 @@ function OptionCell({
   caption,
   accessibilityLabel,
   isSelected,
-  isDisabled,
   onSelect,
-}: GridOption & { isDisabled: boolean }): ReactNode {
+}: GridOption): ReactNode {
   const styles = useStyles();
   return (
     <Pressable
       role="radio"
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
-      disabled={isDisabled}
       onPress={() => onSelect()}
       style={({ pressed }) => [
         styles.cell,
         isSelected && styles.selected,
         pressed && styles.pressed,
-        isDisabled && !isSelected && styles.disabled,
       ]}
     >
       <Text
@@ -102,6 +98,5 @@ const useStyles = createStyles((colors) => ({
   },
   selected: { backgroundColor: colors.accent },
   pressed: { opacity: PRESSED_OPACITY },
-  disabled: { opacity: DISABLED_OPACITY },
   caption: { fontSize: 11, lineHeight: 13, letterSpacing: -0.5 },
 }));

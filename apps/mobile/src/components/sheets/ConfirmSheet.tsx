@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '../Button';
+import { InlineError } from '../InlineError';
 import { Text } from '../Text';
 import { Sheet } from './Sheet';
 
@@ -12,19 +13,30 @@ export interface ConfirmOptions {
   isDestructive?: boolean;
 }
 
+interface ConfirmSheetProps extends ConfirmOptions {
+  /** The state of the confirmed action, for a sheet that stays open until it succeeds. */
+  isBusy?: boolean;
+  error?: string | null;
+  onResult: (isConfirmed: boolean) => void;
+}
+
 export function ConfirmSheet({
   title,
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
   isDestructive = false,
+  isBusy,
+  error,
   onResult,
-}: ConfirmOptions & { onResult: (isConfirmed: boolean) => void }): ReactNode {
+}: ConfirmSheetProps): ReactNode {
   const footer = (
     <>
+      <InlineError message={error} />
       <Button
         variant={isDestructive ? 'destructive' : 'primary'}
         label={confirmLabel}
+        isBusy={isBusy}
         onPress={() => onResult(true)}
       />
       <Button variant="plain" label={cancelLabel} onPress={() => onResult(false)} />

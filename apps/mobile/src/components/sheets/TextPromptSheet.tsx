@@ -16,21 +16,29 @@ export interface TextPromptOptions {
   isOptional?: boolean;
 }
 
+interface TextPromptSheetProps extends TextPromptOptions {
+  /** The state of the submission, for a sheet that stays open until it succeeds. */
+  isBusy?: boolean;
+  error?: string;
+  onResult: (text: string | null) => void;
+}
+
 export function TextPromptSheet({
   title,
   confirmLabel,
   initialText = '',
   isOptional = false,
+  isBusy = false,
   onResult,
   ...fieldProps
-}: TextPromptOptions & { onResult: (text: string | null) => void }): ReactNode {
+}: TextPromptSheetProps): ReactNode {
   const [text, setText] = useState(initialText);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const trimmedText = text.trim();
   const isValid = isOptional || trimmedText !== '';
 
   function submitText(): void {
-    if (isValid) onResult(trimmedText);
+    if (isValid && !isBusy) onResult(trimmedText);
   }
 
   function requestClose(): void {
@@ -52,7 +60,13 @@ export function TextPromptSheet({
   }
 
   const footer = (
-    <Button variant="primary" label={confirmLabel} isDisabled={!isValid} onPress={submitText} />
+    <Button
+      variant="primary"
+      label={confirmLabel}
+      isDisabled={!isValid}
+      isBusy={isBusy}
+      onPress={submitText}
+    />
   );
   return (
     <Sheet title={title} footer={footer} onClose={requestClose}>

@@ -1,5 +1,5 @@
 import { and, eq, isNull } from 'drizzle-orm';
-import { isEqual, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 
 import type { Reader, Transaction } from '../database';
 import { type Band, bands, setlists, songs } from '../schema';
@@ -13,11 +13,9 @@ export async function listBands({ orm }: Reader): Promise<Band[]> {
   return sortBy(await orm.select().from(bands), [(band) => band.name.toLowerCase(), 'id']);
 }
 
-/** Writes only if something changed, so that a routine pull renders nothing. */
-export async function replaceBands(transaction: Transaction, nextBands: Band[]): Promise<void> {
-  if (isEqual(sortBy(await listBands(transaction), ['id']), sortBy(nextBands, ['id']))) return;
-  await transaction.orm.delete(bands);
-  if (nextBands.length > 0) await transaction.orm.insert(bands).values(nextBands);
+export async function replaceBands({ orm }: Transaction, nextBands: Band[]): Promise<void> {
+  await orm.delete(bands);
+  if (nextBands.length > 0) await orm.insert(bands).values(nextBands);
 }
 
 export async function countLibraryItems(

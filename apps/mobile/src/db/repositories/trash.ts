@@ -1,5 +1,5 @@
 import { getRemainingTrashDays } from '@standlight/core';
-import { and, eq, gt, inArray, isNull } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
 import { chunk, orderBy, uniqBy } from 'es-toolkit';
 
 import type { Reader } from '../database';
@@ -10,14 +10,16 @@ export interface TrashItem {
   entityType: 'song' | 'setlist';
   id: string;
   libraryId: string;
+  /** `null` for a setlist. */
+  createdBy: string | null;
   name: string;
   deletedAt: number;
   remainingDays: number;
 }
 
 const TRASH_SOURCES = [
-  { entityType: 'song', table: songs, nameColumn: songs.title },
-  { entityType: 'setlist', table: setlists, nameColumn: setlists.name },
+  { entityType: 'song', table: songs, nameColumn: songs.title, createdBy: songs.createdBy },
+  { entityType: 'setlist', table: setlists, nameColumn: setlists.name, createdBy: sql<null>`null` },
 ] as const;
 
 /** Returns the songs and setlists that can still be restored, the last deleted first. */
@@ -25,11 +27,12 @@ export async function listTrashItems({ orm }: Reader, deviceTime: number): Promi
   const state = await orm.select().from(syncState).get();
   const serverTime = deviceTime + (state?.clockOffsetMs ?? 0);
   const items: TrashItem[] = [];
-  for (const { entityType, table, nameColumn } of TRASH_SOURCES) {
+  for (const { entityType, table, nameColumn, createdBy } of TRASH_SOURCES) {
     const rows = await orm
       .select({
         id: table.id,
         libraryId: table.libraryId,
+        createdBy,
         name: nameColumn,
         deletedAt: table.deletedAt,
       })

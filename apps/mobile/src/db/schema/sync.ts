@@ -50,6 +50,7 @@ export const syncNotices = sqliteTable('sync_notices', {
       'lost_edit',
       'personal_copy',
       'device_only',
+      'band_lost',
       'forbidden',
       'not_found',
       'invalid',

@@ -2,12 +2,13 @@ import { union } from 'es-toolkit';
 import Folder from 'lucide-react-native/icons/folder';
 import Tags from 'lucide-react-native/icons/tags';
 import { memo, type ReactNode, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { Chip } from '@/components/Chip';
+import { ChipBar } from '@/components/ChipBar';
 import { useDialogs } from '@/components/sheets/DialogProvider';
 import { hideToast } from '@/components/toast/toastStore';
-import { spacing } from '@/theme';
+import { BandFilterChips } from '@/features/band/BandFilterChips';
 
 import { FoldersSheet } from './FoldersSheet';
 import type { LibraryFilter } from './useLibraryFilter';
@@ -46,13 +47,8 @@ export const FilterBar = memo(function FilterBar({ filter, songCount }: FilterBa
   }
 
   return (
-    <View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
+    <>
+      <ChipBar>
         <Chip
           label={songCount === undefined ? 'All' : `All ${songCount.toLocaleString('en-US')}`}
           isSelected={!filter.isActive}
@@ -66,23 +62,20 @@ export const FilterBar = memo(function FilterBar({ filter, songCount }: FilterBa
           isSelected={folder !== undefined}
           onPress={openFolderSheet}
         />
+        <BandFilterChips list="songs" />
         {chipTags.map((tag) => (
           <Chip key={tag} {...buildTagItem(tag)} />
         ))}
         {availableTags.length > chipTags.length && (
           <Chip icon={Tags} label="More tags" onPress={showTagMenu} />
         )}
-      </ScrollView>
+      </ChipBar>
       {isFolderSheetOpen && (
         <FoldersSheet
           selectedFolderId={folder?.id ?? null}
           onClose={() => setIsFolderSheetOpen(false)}
         />
       )}
-    </View>
+    </>
   );
-});
-
-const styles = StyleSheet.create({
-  chips: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: spacing.xxs },
 });

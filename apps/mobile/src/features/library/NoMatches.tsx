@@ -1,5 +1,6 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
@@ -25,6 +26,17 @@ export function NoMatches({ library }: { library: LibrarySongs }): ReactNode {
     );
   }
   const hasQuery = query.trim() !== '';
+  if (filter.bandId && !hasQuery && filter.selectedTags.length === 0) {
+    return (
+      <EmptyState
+        icon={Users}
+        title="No shared songs yet"
+        message="Select songs in your Library and choose Band."
+      >
+        <Button label="Show all songs" onPress={filter.clearFilter} />
+      </EmptyState>
+    );
+  }
   if (hasQuery || filter.selectedTags.length > 0 || !filter.folder) {
     return (
       <EmptyState

@@ -1,8 +1,10 @@
+import { compact } from 'es-toolkit';
 import type { LucideIcon } from 'lucide-react-native';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Pressable } from 'react-native';
 
@@ -11,6 +13,10 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { hideToast } from '@/components/toast/toastStore';
 import type { SongSummary } from '@/db/repositories/songSummaries';
+import { useAccount } from '@/features/auth/AccountContext';
+import { useBands } from '@/features/band/useBands';
+import { usePermissions } from '@/features/band/usePermissions';
+import { useShareWithChosenBand } from '@/features/band/useShareSongs';
 import { useAddToSetlist } from '@/features/setlists/useAddToSetlist';
 import { type ColorName, createStyles, DISABLED_OPACITY, radius, size, spacing } from '@/theme';
 
@@ -36,23 +42,41 @@ export function SelectionBar({ songs, onApplied }: SelectionBarProps): ReactNode
   const { tagSongs, moveSongs } = useBulkEdits();
   const addToSetlist = useAddToSetlist();
   const deleteSongs = useDeleteSongs();
+  const shareSongs = useShareWithChosenBand();
+  const hasBands = useBands().length > 0;
+  const { canRemoveSong } = usePermissions();
+  const { libraryId } = useAccount();
   const [isBusy, setIsBusy] = useState(false);
   const isDisabled = isBusy || songs.length === 0;
 
   // The toast of the previous action would cover this bar.
   useEffect(hideToast, []);
 
-  const actions: SelectionAction[] = [
+  const songIds = songs.map(({ id }) => id);
+  const canMove = songs.length === 0 || songs.some((song) => song.libraryId === libraryId);
+  const canDelete = songs.length === 0 || songs.some(canRemoveSong);
+  const actions = compact<SelectionAction | false>([
     { label: 'Tag', icon: Tag, applyAction: () => tagSongs(songs) },
-    { label: 'Move', icon: FolderInput, applyAction: () => moveSongs(songs) },
+    canMove && { label: 'Move', icon: FolderInput, applyAction: () => moveSongs(songs) },
     {
       label: 'Setlist',
       accessibilityLabel: 'Add to setlist',
       icon: ListPlus,
-      applyAction: () => addToSetlist(songs.map(({ id }) => id)),
+      applyAction: () => addToSetlist(songIds),
     },
-    { label: 'Delete', icon: Trash, color: 'error', applyAction: () => deleteSongs(songs) },
-  ];
+    hasBands && {
+      label: 'Band',
+      accessibilityLabel: 'Share with band',
+      icon: Users,
+      applyAction: () => shareSongs(songIds),
+    },
+    canDelete && {
+      label: 'Delete',
+      icon: Trash,
+      color: 'error',
+      applyAction: () => deleteSongs(songs),
+    },
+  ]);
 
   async function runAction(applyAction: SelectionAction['applyAction']): Promise<void> {
     setIsBusy(true);

@@ -7,6 +7,8 @@ import { Icon } from '@/components/Icon';
 import { KeyBadge } from '@/components/KeyBadge';
 import { Text } from '@/components/Text';
 import type { SongSummary } from '@/db/repositories/songSummaries';
+import { useAccount } from '@/features/auth/AccountContext';
+import { BandMark } from '@/features/band/BandMark';
 import { createStyles, size, spacing } from '@/theme';
 
 import { LyricExcerpt } from './LyricExcerpt';
@@ -36,7 +38,14 @@ export const SongRow = memo(function SongRow({
   const styles = useStyles();
   const { title, artist, tags, keyName, hasAttachments } = song;
   const details = [artist, tags.join(', ')].filter(Boolean).join(' · ');
-  const labelParts = [title, details, keyName && `key ${keyName}`, hasAttachments && 'has files'];
+  const isBandSong = song.libraryId !== useAccount().libraryId;
+  const labelParts = [
+    title,
+    details,
+    keyName && `key ${keyName}`,
+    hasAttachments && 'has files',
+    isBandSong && 'band song',
+  ];
   return (
     <Pressable
       testID="song-row"
@@ -60,6 +69,7 @@ export const SongRow = memo(function SongRow({
         )}
       </View>
       {hasAttachments && <Icon icon={Paperclip} color="textTertiary" size={size.smallIcon} />}
+      {isBandSong && <BandMark />}
       {accessory}
       {isChecked !== undefined && <CheckMark state={isChecked} />}
     </Pressable>

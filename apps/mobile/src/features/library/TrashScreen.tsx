@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { TRASH_RETENTION_DAYS } from '@standlight/core';
+import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Music from 'lucide-react-native/icons/music';
@@ -19,6 +20,7 @@ import { showToast } from '@/components/toast/toastStore';
 import { restoreEntities } from '@/db/entityWrites';
 import type { TrashItem } from '@/db/repositories/trash';
 import { useWrite } from '@/db/useWrite';
+import { usePermissions } from '@/features/band/usePermissions';
 import { size, spacing } from '@/theme';
 
 import { useTrashItems } from './useTrashItems';
@@ -64,6 +66,8 @@ function TrashRow({ item }: { item: TrashItem }): ReactNode {
   const { entityType, id, name, remainingDays } = item;
   const runWrite = useWrite();
   const isSong = entityType === 'song';
+  const { canRemoveSong, canEditSetlist } = usePermissions();
+  const canRestore = isSong ? canRemoveSong(item) : canEditSetlist(item);
   const remainingTime = remainingDays === 1 ? '1 day left' : `${remainingDays} days left`;
 
   async function restoreItem(): Promise<void> {
@@ -77,9 +81,15 @@ function TrashRow({ item }: { item: TrashItem }): ReactNode {
     <ListRow
       icon={isSong ? Music : ListMusic}
       label={name}
-      description={`${isSong ? 'Song' : 'Setlist'} · ${remainingTime}`}
+      description={compact([
+        isSong ? 'Song' : 'Setlist',
+        remainingTime,
+        !canRestore && 'The band leader can restore it',
+      ]).join(' · ')}
       accessory={
-        <Button label="Restore" accessibilityLabel={`Restore ${name}`} onPress={restoreItem} />
+        canRestore && (
+          <Button label="Restore" accessibilityLabel={`Restore ${name}`} onPress={restoreItem} />
+        )
       }
     />
   );

@@ -2,6 +2,7 @@ import { countTags, type FolderNode, getSubtreeIds, hasTag, toggleTag } from '@s
 import { useMemo, useState } from 'react';
 
 import type { SongSummary } from '@/db/repositories/songSummaries';
+import { setBandFilter, useBandFilter } from '@/features/band/bandFilterStore';
 
 import { setFolderFilter, useFolderFilterStore } from './folderFilterStore';
 import { useFolderTree } from './useFolderTree';
@@ -9,6 +10,7 @@ import { useSongCatalog } from './useSongCatalog';
 
 export interface LibraryFilter {
   folder: FolderNode | undefined;
+  bandId: string | undefined;
   /** Every tag in the library, the most used first. */
   availableTags: string[];
   selectedTags: string[];
@@ -25,6 +27,7 @@ export function useLibraryFilter(isEnabled: boolean): LibraryFilter {
   const songs = useSongCatalog(isEnabled).data;
   const tree = useFolderTree();
   const folderId = useFolderFilterStore((state) => state.folderId);
+  const bandId = useBandFilter('songs')?.id;
   const [tags, setTags] = useState<string[]>([]);
   const availableTags = useMemo(() => countTags(songs ?? []).map(({ tag }) => tag), [songs]);
 
@@ -35,18 +38,21 @@ export function useLibraryFilter(isEnabled: boolean): LibraryFilter {
     const selectedTags = availableTags.filter((tag) => hasTag(tags, tag));
     return {
       folder,
+      bandId,
       availableTags,
       selectedTags,
-      isActive: folder !== undefined || selectedTags.length > 0,
-      key: JSON.stringify([folderId, tags]),
+      isActive: folder !== undefined || bandId !== undefined || selectedTags.length > 0,
+      key: JSON.stringify([folderId, bandId, tags]),
       matchesSong: (song) =>
+        (!bandId || song.libraryId === bandId) &&
         (!folderIds || folderIds.has(song.folderId)) &&
         selectedTags.every((tag) => hasTag(song.tags, tag)),
       toggleTagFilter: (tag) => setTags(toggleTag(selectedTags, tag)),
       clearFilter: () => {
         setFolderFilter(null);
+        setBandFilter('songs', null);
         setTags([]);
       },
     };
-  }, [tree, folderId, availableTags, tags]);
+  }, [tree, folderId, bandId, availableTags, tags]);
 }

@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
 import { useExpiredSessionPrompt } from '@/features/auth/useExpiredSessionPrompt';
+import { usePendingInvitePrompt } from '@/features/band/pendingInvite';
 import { useWidthClass } from '@/theme';
 
 import { Sidebar } from './Sidebar';
@@ -12,6 +13,7 @@ export function TabsLayout(): ReactNode {
   const hasSidebar = useWidthClass() !== 'compact';
   const Navigation = hasSidebar ? Sidebar : TabBar;
   useExpiredSessionPrompt();
+  usePendingInvitePrompt();
 
   return (
     <Tabs

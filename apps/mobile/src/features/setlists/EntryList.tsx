@@ -13,6 +13,7 @@ import { useEntryActions } from './useEntryActions';
 
 interface EntryListProps {
   setlist: SetlistWithEntries;
+  isEditable: boolean;
   /** Scrolls with the rows, which leaves them the whole height of a phone in landscape. */
   header: ReactElement;
   emptyState: ReactElement;
@@ -25,7 +26,7 @@ const AUTO_SCROLL_STEP = 180;
 /** The drop is reported when this spring rests; the default threshold takes half a second. */
 const DROP_SPRING = { mass: 0.2, stiffness: 180, damping: 12, energyThreshold: 1e-4 };
 
-export function EntryList({ setlist, header, emptyState }: EntryListProps): ReactNode {
+export function EntryList({ setlist, isEditable, header, emptyState }: EntryListProps): ReactNode {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
   const actions = useEntryActions(setlist);
   // Part of each row's key. On iOS and Android a reused view would keep its drag translation at
@@ -48,7 +49,7 @@ export function EntryList({ setlist, header, emptyState }: EntryListProps): Reac
           entry={item}
           index={getIndex() ?? 0}
           entryCount={setlist.entries.length}
-          actions={actions}
+          actions={isEditable ? actions : null}
           isDragged={isActive}
           onDragStart={drag}
         />

@@ -33,6 +33,9 @@ export function EntryRow({
   const { keyName, details } = useMemo(() => describeEntry(entry), [entry]);
   const items = buildEntryMenu({ entry, index, entryCount, actions });
   const openMenu = (): void => void showMenu({ title, items });
+  const keyBadge = (
+    <KeyBadge keyName={keyName} isHighlighted={entry.keyOverride !== null} style={styles.badge} />
+  );
 
   return (
     <View style={[styles.row, isDragged && styles.dragged]}>
@@ -62,25 +65,25 @@ export function EntryRow({
           )}
         </View>
       </Pressable>
-      <Pressable
-        role="button"
-        aria-label={`Key for ${title}: ${keyName ?? 'none'}`}
-        onPress={() => actions.editKey(entry)}
-        style={({ pressed }) => [styles.keyButton, pressed && styles.pressed]}
-      >
-        <KeyBadge
-          keyName={keyName}
-          isHighlighted={entry.keyOverride !== null}
-          style={styles.badge}
-        />
-      </Pressable>
+      {actions ? (
+        <Pressable
+          role="button"
+          aria-label={`Key for ${title}: ${keyName ?? 'none'}`}
+          onPress={() => actions.editKey(entry)}
+          style={({ pressed }) => [styles.keyButton, pressed && styles.pressed]}
+        >
+          {keyBadge}
+        </Pressable>
+      ) : (
+        keyBadge
+      )}
       <IconButton
         icon={Ellipsis}
         label={`Options for ${title}`}
         color="textTertiary"
         onPress={openMenu}
       />
-      <DragHandle onDragStart={onDragStart} />
+      {actions && <DragHandle onDragStart={onDragStart} />}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/Button';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Sheet } from '@/components/sheets/Sheet';
+import { usePermissions } from '@/features/band/usePermissions';
 
 import { SetlistFormSheet } from './SetlistFormSheet';
 import { SetlistList } from './SetlistList';
@@ -17,9 +18,11 @@ interface SetlistChooserSheetProps {
 
 export function SetlistChooserSheet({ caption, onResult }: SetlistChooserSheetProps): ReactNode {
   const query = useSetlists();
+  const { canEditSetlist } = usePermissions();
   const [isCreating, setIsCreating] = useState(false);
   if (query.isPending) return null;
-  if (isCreating || query.data?.length === 0) return <SetlistFormSheet onResult={onResult} />;
+  if (isCreating || query.data?.filter(canEditSetlist).length === 0)
+    return <SetlistFormSheet onResult={onResult} />;
 
   return (
     <Sheet
@@ -30,7 +33,9 @@ export function SetlistChooserSheet({ caption, onResult }: SetlistChooserSheetPr
       onClose={() => onResult(null)}
     >
       <QueryBoundary query={query} errorTitle="Couldn't load your setlists">
-        {(setlists) => <SetlistList setlists={setlists} onPress={onResult} />}
+        {(setlists) => (
+          <SetlistList setlists={setlists.filter(canEditSetlist)} onPress={onResult} />
+        )}
       </QueryBoundary>
     </Sheet>
   );

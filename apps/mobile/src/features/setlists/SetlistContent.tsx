@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { useDialogs } from '@/components/sheets/DialogProvider';
 import type { SetlistWithEntries } from '@/db/repositories/setlists';
+import { usePermissions } from '@/features/band/usePermissions';
 
 import { EntryList } from './EntryList';
 import { SetlistHeader } from './SetlistHeader';
@@ -15,6 +16,7 @@ import { useAppendSongs } from './useAppendSongs';
 export function SetlistContent({ setlist }: { setlist: SetlistWithEntries }): ReactNode {
   const { showDialog } = useDialogs();
   const appendSongs = useAppendSongs();
+  const isEditable = usePermissions().canEditSetlist(setlist);
 
   async function pickSongs(): Promise<void> {
     const includedSongIds = new Set(setlist.entries.map((entry) => entry.songId));
@@ -27,14 +29,21 @@ export function SetlistContent({ setlist }: { setlist: SetlistWithEntries }): Re
   return (
     <EntryList
       setlist={setlist}
-      header={<SetlistHeader setlist={setlist} onAddSongs={pickSongs} />}
+      isEditable={isEditable}
+      header={<SetlistHeader setlist={setlist} onAddSongs={isEditable ? pickSongs : undefined} />}
       emptyState={
         <EmptyState
           icon={ListPlus}
           title="No songs yet"
-          message="Pick songs from your library, then drag them into order."
+          message={
+            isEditable
+              ? 'Pick songs from your library, then drag them into order.'
+              : 'They appear here when the band leader adds them.'
+          }
         >
-          <Button variant="primary" icon={Plus} label="Add songs" onPress={pickSongs} />
+          {isEditable && (
+            <Button variant="primary" icon={Plus} label="Add songs" onPress={pickSongs} />
+          )}
         </EmptyState>
       }
     />

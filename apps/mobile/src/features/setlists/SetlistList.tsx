@@ -18,6 +18,10 @@ import { useToday } from './useToday';
 interface SetlistListProps extends Pick<SetlistRowProps, 'onPress' | 'onPlay'> {
   setlists: SetlistSummary[];
   selectedId?: string;
+  /** Shown under the search field. */
+  filterBar?: ReactNode;
+  /** Shown if `setlists` is empty. */
+  emptyState?: ReactNode;
 }
 
 const LABEL_BY_GROUP: Record<SetlistGroupKind, string> = {
@@ -27,7 +31,13 @@ const LABEL_BY_GROUP: Record<SetlistGroupKind, string> = {
 };
 
 /** A search field above the setlists, grouped by date. */
-export function SetlistList({ setlists, selectedId, ...rowProps }: SetlistListProps): ReactNode {
+export function SetlistList({
+  setlists,
+  selectedId,
+  filterBar,
+  emptyState,
+  ...rowProps
+}: SetlistListProps): ReactNode {
   const [query, setQuery] = useState('');
   const today = useToday();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
@@ -45,7 +55,9 @@ export function SetlistList({ setlists, selectedId, ...rowProps }: SetlistListPr
       <View style={styles.search}>
         <SearchField placeholder="Search setlists" value={query} onChangeText={setQuery} />
       </View>
-      {items.length === 0 ? (
+      {filterBar}
+      {setlists.length === 0 && emptyState}
+      {setlists.length > 0 && items.length === 0 && (
         <EmptyState
           icon={SearchX}
           title="No setlists found"
@@ -53,7 +65,8 @@ export function SetlistList({ setlists, selectedId, ...rowProps }: SetlistListPr
         >
           <Button label="Show all setlists" onPress={() => setQuery('')} />
         </EmptyState>
-      ) : (
+      )}
+      {items.length > 0 && (
         <FlashList
           data={items}
           keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}

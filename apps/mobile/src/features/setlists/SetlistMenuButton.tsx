@@ -1,8 +1,11 @@
+import { canWriteSetlists } from '@standlight/core';
+import { compact } from 'es-toolkit';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactNode, useState } from 'react';
 
 import { IconButton } from '@/components/IconButton';
 import { useDialogs } from '@/components/sheets/DialogProvider';
@@ -13,6 +16,9 @@ import { duplicateSetlist, type SetlistFields, updateSetlist } from '@/db/reposi
 import type { Setlist } from '@/db/schema';
 import { useUndoableWrite } from '@/db/useUndoableWrite';
 import { useWrite } from '@/db/useWrite';
+import { SetlistSharingSheet } from '@/features/band/SetlistSharingSheet';
+import { useBands } from '@/features/band/useBands';
+import { usePermissions } from '@/features/band/usePermissions';
 
 import { SetlistFormSheet } from './SetlistFormSheet';
 
@@ -30,6 +36,9 @@ export function SetlistMenuButton({
   const { showMenu, showDialog } = useDialogs();
   const runWrite = useWrite();
   const runUndoableWrite = useUndoableWrite();
+  const isEditable = usePermissions().canEditSetlist(setlist);
+  const canShare = useBands().some((band) => canWriteSetlists(band.role));
+  const [isSharingOpen, setIsSharingOpen] = useState(false);
   const { id, name, date } = setlist;
 
   async function editFields(): Promise<void> {
@@ -60,16 +69,22 @@ export function SetlistMenuButton({
     if (isSaved) onDeleted?.();
   }
 
-  const items: MenuItem[] = [
-    { label: 'Edit name and date', icon: Pencil, onPress: editFields },
+  const items = compact<MenuItem | false>([
+    isEditable && { label: 'Edit name and date', icon: Pencil, onPress: editFields },
+    canShare && { label: 'Share with band', icon: Users, onPress: () => setIsSharingOpen(true) },
     { label: 'Duplicate', icon: Copy, onPress: createCopy },
-    { label: 'Delete', icon: Trash, isDestructive: true, onPress: moveToTrash },
-  ];
+    isEditable && { label: 'Delete', icon: Trash, isDestructive: true, onPress: moveToTrash },
+  ]);
   return (
-    <IconButton
-      icon={Ellipsis}
-      label="Setlist options"
-      onPress={() => showMenu({ title: name, items })}
-    />
+    <>
+      <IconButton
+        icon={Ellipsis}
+        label="Setlist options"
+        onPress={() => showMenu({ title: name, items })}
+      />
+      {isSharingOpen && (
+        <SetlistSharingSheet setlist={setlist} onClose={() => setIsSharingOpen(false)} />
+      )}
+    </>
   );
 }

@@ -7,6 +7,8 @@ import { Pressable, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import type { SetlistSummary } from '@/db/repositories/setlists';
+import { useAccount } from '@/features/auth/AccountContext';
+import { BandMark } from '@/features/band/BandMark';
 import { createStyles, PRESSED_OPACITY, spacing } from '@/theme';
 
 import { DateTile } from './DateTile';
@@ -28,11 +30,12 @@ export const SetlistRow = memo(function SetlistRow({
 }: SetlistRowProps): ReactNode {
   const styles = useStyles();
   const { id, name, date, songCount } = setlist;
+  const isBandSetlist = setlist.libraryId !== useAccount().libraryId;
   return (
     <View style={[styles.row, isSelected && styles.selected]}>
       <Pressable
         role="button"
-        aria-label={`${name}, ${describeSetlist(date, setlist)}`}
+        aria-label={`${name}, ${describeSetlist(date, setlist)}${isBandSetlist ? ', band setlist' : ''}`}
         onPress={() => onPress(setlist)}
         style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
       >
@@ -45,6 +48,7 @@ export const SetlistRow = memo(function SetlistRow({
             {formatDetails(setlist)}
           </Text>
         </View>
+        {isBandSetlist && <BandMark />}
       </Pressable>
       {onPlay && songCount > 0 && (
         <IconButton
@@ -75,6 +79,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     gap: spacing.sm,
     paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
     paddingVertical: spacing.xs,
   },
   pressed: { opacity: PRESSED_OPACITY },

@@ -1,5 +1,6 @@
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
@@ -10,7 +11,9 @@ import { useDialogs } from '@/components/sheets/DialogProvider';
 import { TitleHeader } from '@/components/TitleHeader';
 import { createSetlist, type SetlistFields } from '@/db/repositories/setlists';
 import { useWrite } from '@/db/useWrite';
+import { setBandFilter, useBandFilter } from '@/features/band/bandFilterStore';
 
+import { SetlistFilterBar } from './SetlistFilterBar';
 import { SetlistFormSheet } from './SetlistFormSheet';
 import { SetlistList } from './SetlistList';
 import { useSetlists } from './setlistQueries';
@@ -25,6 +28,7 @@ export function SetlistsPane({ selectedId, onOpen }: SetlistsPaneProps): ReactNo
   const query = useSetlists();
   const { showDialog } = useDialogs();
   const runWrite = useWrite();
+  const band = useBandFilter('setlists');
 
   async function promptNewSetlist(): Promise<void> {
     const fields = await showDialog<SetlistFields | null>((onResult) => (
@@ -32,7 +36,10 @@ export function SetlistsPane({ selectedId, onOpen }: SetlistsPaneProps): ReactNo
     ));
     if (!fields) return;
     const result = await runWrite((transaction) => createSetlist(transaction, fields));
-    if (result.isSaved) onOpen(result.value);
+    if (!result.isSaved) return;
+    // A new setlist is personal, so a band filter would hide it.
+    setBandFilter('setlists', null);
+    onOpen(result.value);
   }
 
   const newSetlistProps = { icon: Plus, variant: 'primary', onPress: promptNewSetlist } as const;
@@ -53,7 +60,9 @@ export function SetlistsPane({ selectedId, onOpen }: SetlistsPaneProps): ReactNo
             </EmptyState>
           ) : (
             <SetlistList
-              setlists={setlists}
+              setlists={band ? setlists.filter(({ libraryId }) => libraryId === band.id) : setlists}
+              filterBar={<SetlistFilterBar />}
+              emptyState={<NoBandSetlists />}
               selectedId={selectedId}
               onPress={({ id }) => onOpen(id)}
               onPlay={playSetlist}
@@ -62,5 +71,17 @@ export function SetlistsPane({ selectedId, onOpen }: SetlistsPaneProps): ReactNo
         }
       </QueryBoundary>
     </>
+  );
+}
+
+function NoBandSetlists(): ReactNode {
+  return (
+    <EmptyState
+      icon={Users}
+      title="No shared setlists yet"
+      message="The band leader shares a setlist from its menu."
+    >
+      <Button label="Show all setlists" onPress={() => setBandFilter('setlists', null)} />
+    </EmptyState>
   );
 }

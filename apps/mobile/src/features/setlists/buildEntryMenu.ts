@@ -16,7 +16,8 @@ export interface EntryMenuOptions {
   entry: EntryWithSong;
   index: number;
   entryCount: number;
-  actions: EntryActions;
+  /** `null` if the user cannot edit the setlist. */
+  actions: EntryActions | null;
 }
 
 /** The items of a row's menu, which are also its accessibility actions. */
@@ -26,9 +27,16 @@ export function buildEntryMenu({
   entryCount,
   actions,
 }: EntryMenuOptions): MenuItem[] {
+  const playItem = {
+    label: 'Play from here',
+    icon: Play,
+    onPress: () => playSetlist(entry.setlistId, entry.id),
+  };
+  if (!actions) return [playItem];
+
   const { moveEntry, editKey, editNote, removeEntry } = actions;
   return compact([
-    { label: 'Play from here', icon: Play, onPress: () => playSetlist(entry.setlistId, entry.id) },
+    playItem,
     { label: 'Set key', icon: Music, onPress: () => editKey(entry) },
     {
       label: entry.note ? 'Edit note' : 'Add a note',

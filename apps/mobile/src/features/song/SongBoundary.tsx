@@ -11,6 +11,7 @@ import type { ReaderState } from '@/db/repositories/preferences';
 import type { Song } from '@/db/schema';
 import { useLiveQuery } from '@/db/useLiveQuery';
 import { useWrite } from '@/db/useWrite';
+import { usePermissions } from '@/features/band/usePermissions';
 
 import { buildReaderStateQuery, buildSongQuery } from './songQueries';
 import { type SongReader, useSongReader } from './useSongReader';
@@ -65,6 +66,18 @@ function LoadedSong({ song, state, children }: LoadedSongProps): ReactNode {
 
 function TrashedSong({ song }: { song: Song }): ReactNode {
   const runWrite = useWrite();
+  const { canRemoveSong } = usePermissions();
+  if (!canRemoveSong(song)) {
+    return (
+      <EmptyState
+        icon={Trash}
+        title="This song is in Trash"
+        message={`Ask the band leader to restore “${song.title}”.`}
+      >
+        <Button label="Go to Library" onPress={() => router.dismissTo('/')} />
+      </EmptyState>
+    );
+  }
   return (
     <EmptyState
       icon={Trash}

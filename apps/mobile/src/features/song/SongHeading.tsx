@@ -1,12 +1,14 @@
 import { formatKey } from '@standlight/core';
 import Inbox from 'lucide-react-native/icons/inbox';
 import ListMusic from 'lucide-react-native/icons/list-music';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { Text } from '@/components/Text';
 import { openAnnotateScreen } from '@/features/annotations/openAnnotateScreen';
+import { useBand } from '@/features/band/useBands';
 import { spacing } from '@/theme';
 
 import type { SongReading } from './songReading';
@@ -22,6 +24,7 @@ const LONG_TITLE_LENGTH = 60;
 
 export function SongHeading({ reading, margin, orphanCount }: SongHeadingProps): ReactNode {
   const { song, entry, display, preference } = reading;
+  const band = useBand(song.libraryId);
   const setlistKey = entry?.keyOverride ? display.soundingKey : null;
   return (
     <View style={[styles.heading, { paddingHorizontal: margin }]}>
@@ -43,6 +46,7 @@ export function SongHeading({ reading, margin, orphanCount }: SongHeadingProps):
         {song.tempo !== null && <Chip label={`${song.tempo} bpm`} />}
         <Chip label={song.timeSig} />
         {preference.lyricsOnly && <Chip label="Lyrics only" />}
+        {band && <Chip icon={Users} label={band.name} />}
         {orphanCount > 0 && (
           <Chip
             icon={Inbox}

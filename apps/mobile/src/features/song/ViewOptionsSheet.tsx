@@ -70,13 +70,18 @@ function KeyAndCapoOptions({ reader }: { reader: SongReader }): ReactNode {
   return (
     <>
       <SectionLabel>Key</SectionLabel>
-      <KeyGrid
-        originalKey={originalKey}
-        selectedKey={soundingKey}
-        notation={song.notation}
-        isDisabled={!canChangeKey}
-        onSelect={setKey}
-      />
+      {canChangeKey ? (
+        <KeyGrid
+          originalKey={originalKey}
+          selectedKey={soundingKey}
+          notation={song.notation}
+          onSelect={setKey}
+        />
+      ) : (
+        <Text variant="music" color="accent">
+          {formatKey(soundingKey, song.notation)}
+        </Text>
+      )}
       {entry?.keyOverride ? (
         <Text variant="metadata" color="textSecondary">
           {canChangeKey

@@ -151,8 +151,8 @@ describe('a song opened from a setlist', () => {
     await openEntry('Bb', 'member');
     await pressButton('Key Bb, set by the setlist');
 
-    expect(await screen.findByRole('radio', { name: 'A' })).toBeDisabled();
-    expect(screen.getByText(/Only the band leader can change the key/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Only the band leader can change the key/)).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: 'A' })).toBeNull();
   });
 });
 

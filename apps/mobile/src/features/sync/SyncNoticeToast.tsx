@@ -22,7 +22,7 @@ export function SyncNoticeToast(): null {
 
     const { message, link } = describeNotice(notice);
     const action = link && { label: link.label, onPress: () => router.push(link.href) };
-    showToast({ message, action, isError: true });
+    showToast({ message, action, isError: notice.kind !== 'band_lost' });
   }, [notice, isSuspended, isLibraryOpen]);
 
   return null;

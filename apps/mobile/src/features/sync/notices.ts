@@ -10,7 +10,7 @@ interface NoticeDisplay {
 }
 
 /** Keeps a long title from pushing the explanation out of a toast. */
-const MAX_NAME_CHARACTERS = 40;
+const MAX_NAME_CHARACTERS = 28;
 
 export const SYNC_NOTICES_QUERY: LiveQuery<SyncNotice[]> = {
   queryKey: ['syncNotices'],
@@ -29,11 +29,15 @@ export function describeNotice({ kind, entityId, entityName }: SyncNotice): Noti
       };
     case 'personal_copy':
       return {
-        message: `The original song couldn't take your edit, so it's saved in your library as ${name}.`,
+        message: `Couldn't change the original, so your edit is saved as your own song, ${name}.`,
         link: { label: 'Open copy', href: `/songs/${entityId}` },
       };
     case 'device_only':
       return { message: `Couldn't sync ${name}. It's saved on this device only.` };
+    case 'band_lost':
+      return {
+        message: `You're no longer in ${name}. Any songs you added are still in your Library.`,
+      };
     case 'forbidden':
       return { message: `${undone} You don't have permission to make it.` };
     case 'not_found':

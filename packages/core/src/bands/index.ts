@@ -1,0 +1,3 @@
+export * from './inviteCode';
+export * from './members';
+export * from './roles';
