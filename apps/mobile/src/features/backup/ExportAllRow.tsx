@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
@@ -11,6 +12,7 @@ export function ExportAllRow(): ReactNode {
   const { exportAll, isExporting } = useExportAll();
   return (
     <ListRow
+      icon={Archive}
       label="Export all"
       description="Songs, setlists, files and marks in one zip"
       accessory={
