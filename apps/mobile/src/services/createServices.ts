@@ -6,6 +6,7 @@ import { createApiClient } from '@/api/client';
 
 import { createAuthService } from './auth';
 import { databaseFiles } from './databaseFiles';
+import { databaseLock } from './databaseLock';
 import { filePicker } from './filePicker';
 import { fileStorage } from './fileStorage';
 import { loopPlayer } from './loopPlayer';
@@ -32,6 +33,7 @@ export function createServices(options: Pick<Services, 'apiUrl' | 'reporting'>):
     auth: createAuthService(createApiClient(http)),
     secureStorage,
     databaseFiles,
+    databaseLock,
     openSqlite,
     fileStorage,
     filePicker,
