@@ -1,4 +1,4 @@
-"""The rules of Follow Me. Roles are read for each message, because they change mid-session."""
+"""The rules of Follow Me. Roles are never cached, because they change mid-session."""
 
 import time
 from dataclasses import dataclass
@@ -75,25 +75,30 @@ class FollowService:
         await self.publisher.publish_message(roles.keys(), message)
 
     async def set_followed_band(self, band_id: UUID | None) -> None:
-        previous_band_id, self.followed_band_id = self.followed_band_id, None
-        if previous_band_id and previous_band_id != band_id:
-            await self.store.remove_follower(previous_band_id, self.connection)
-            previous_roles = await self._get_roles(previous_band_id)
-            await self._announce_followers(previous_band_id, previous_roles)
+        """A renewal reads no roles: they are applied whenever the followers are listed."""
+        is_renewal = band_id == self.followed_band_id
+        if not is_renewal:
+            await self._stop_following()
         if band_id is None:
             return
-        roles = await self._get_roles(band_id)
-        if self.connection.user.id not in roles:
+        roles = None if is_renewal else await self._get_roles(band_id)
+        if roles is not None and self.connection.user.id not in roles:
             return
         self.followed_band_id = band_id
         if await self.store.add_follower(band_id, self.connection):
-            await self._announce_followers(band_id, roles)
+            await self._announce_followers(band_id, roles or await self._get_roles(band_id))
 
     async def send_snapshot(self) -> None:
         async with self.session_factory() as session:
             access = await resolve_access(session, self.connection.user)
         sessions = [await self._find_session(band_id) for band_id in access.band_ids]
         self.connection.send_message(SessionSnapshotMessage(sessions=list(filter(None, sessions))))
+
+    async def _stop_following(self) -> None:
+        band_id, self.followed_band_id = self.followed_band_id, None
+        if band_id:
+            await self.store.remove_follower(band_id, self.connection)
+            await self._announce_followers(band_id, await self._get_roles(band_id))
 
     async def _find_session(self, band_id: UUID) -> FollowSession | None:
         stored = await self.store.find_session(band_id)

@@ -2,10 +2,9 @@ from uuid import UUID, uuid4
 
 from standlight.auth.models import User
 from standlight.follow import models, store
-from standlight.main import create_app
 from standlight.realtime import connection
 from tests.support.follow import build_end, build_update, query_sessions, query_states, send_update
-from tests.support.sockets import receive_message, send_message, serve_sockets
+from tests.support.sockets import receive_message, send_message, serve_sockets_in_subprocess
 
 
 async def receive_follower_ids(socket):
@@ -30,16 +29,14 @@ async def test_a_late_member_gets_the_latest_update(open_socket, band):
     assert sessions == [{"state": "live", "update": update, "followerIds": []}]
 
 
-async def test_two_api_instances_share_a_session(open_socket, settings, band):
-    leader = await open_socket(band.leader)
-    await send_update(leader, band)
-    other_app = create_app(settings)
+async def test_two_api_processes_share_a_session(open_socket, settings, band):
+    member = await open_socket(band.member)
 
-    async with other_app.router.lifespan_context(other_app), serve_sockets(other_app) as connect:
-        member = await connect(band.member)
-        assert await query_states(member) == ["live"]
-        update = await send_update(leader, band)
-        assert await receive_message(member) == update
+    async with serve_sockets_in_subprocess(settings) as open_other_socket:
+        update = await send_update(await open_other_socket(band.leader), band)
+
+    assert await receive_message(member) == update
+    assert await query_states(member) == ["live"]
 
 
 async def test_a_stalled_follower_delays_no_other(app, open_socket, band, monkeypatch):

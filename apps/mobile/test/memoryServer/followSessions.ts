@@ -7,7 +7,7 @@ import type { SyncStore } from './syncStore';
 
 type SessionWrite = Schemas['SessionUpdateMessage'] | Schemas['SessionEndMessage'];
 
-/** The in-memory server's Follow Me. Its sessions never turn idle or expire. */
+/** The in-memory server's Follow Me. Its sessions do not age by themselves. */
 export class FollowSessions {
   private readonly sessionByBandId = new Map<
     string,
@@ -39,6 +39,10 @@ export class FollowSessions {
     this.listConnections(bandId)
       .filter(({ account }) => this.isLeader(account, bandId))
       .forEach((leader) => leader.sendMessage(message));
+  }
+
+  expireSession(sessionId: string) {
+    this.endedSessionIds.add(sessionId);
   }
 
   /** Does what a restart of Redis does to the real server. */

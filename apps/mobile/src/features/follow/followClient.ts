@@ -41,6 +41,8 @@ export class FollowClient {
   private readonly realtimeClient: RealtimeClient;
   /** Bands with a message since the last query, which can be newer than the query's answer. */
   private readonly updatedBandIds = new Set<string>();
+  /** Bands with an update since the last heartbeat, whose sessions are known to be live. */
+  private readonly liveBandIds = new Set<string>();
   private view = EMPTY_VIEW;
   private viewShownAt = -Infinity;
   private unconfirmedEnd: SessionReference | null = null;
@@ -55,10 +57,7 @@ export class FollowClient {
     const unsubscribe = this.realtimeClient.subscribeToMessages((message) =>
       this.handleMessage(message),
     );
-    const timer = setInterval(() => {
-      if (this.followedBandId) this.sendFollowedBand();
-      this.refreshOpenSessions();
-    }, HEARTBEAT_INTERVAL_MS);
+    const timer = setInterval(() => this.sendHeartbeat(), HEARTBEAT_INTERVAL_MS);
     return () => {
       unsubscribe();
       clearInterval(timer);
@@ -146,6 +145,7 @@ export class FollowClient {
     const { sessionByBandId } = this.store.getState();
     const followerIds = sessionByBandId[update.bandId]?.followerIds ?? [];
     this.updatedBandIds.add(update.bandId);
+    this.liveBandIds.add(update.bandId);
     this.setSessions({
       ...sessionByBandId,
       [update.bandId]: { state: 'live', update, followerIds },
@@ -172,7 +172,17 @@ export class FollowClient {
       this.store.setState({ sessionByBandId });
   }
 
-  /** Only a snapshot tells that a session is idle, has expired or has lost its leader. */
+  /** Only a snapshot tells that a session is idle or has expired, or that a follower has timed out. */
+  private sendHeartbeat(): void {
+    const { ledSession, sessionByBandId } = this.store.getState();
+    const hasSilentSession = Object.values(sessionByBandId).some(
+      (session) => isSessionOpen(session) && !this.liveBandIds.has(session.update.bandId),
+    );
+    this.liveBandIds.clear();
+    if (this.followedBandId) this.sendFollowedBand();
+    if (ledSession || hasSilentSession) this.querySessions();
+  }
+
   private refreshOpenSessions(): void {
     const { ledSession, sessionByBandId } = this.store.getState();
     if (ledSession || Object.values(sessionByBandId).some(isSessionOpen)) this.querySessions();

@@ -1,6 +1,7 @@
 import { useEffect, useLayoutEffect } from 'react';
 
 import { useLiveQuery } from '@/db/useLiveQuery';
+import { useSetlist } from '@/features/setlists/setlistQueries';
 import { buildReaderStateQuery, buildSongQuery } from '@/features/song/songQueries';
 import { useSyncEngine } from '@/sync/SyncClientsContext';
 
@@ -18,8 +19,10 @@ export function useLeaderSong(update: SessionUpdate | null): { isSongMissing: bo
     ...buildReaderStateQuery(songId, update?.entryId),
     enabled,
   }).data;
+  // Play Mode takes an entry's note from the setlist when the song comes up.
+  const isSetlistPending = useSetlist(update?.setlistId ?? '').isPending;
   const isLoaded =
-    Boolean(song && readerState) ||
+    Boolean(song && readerState && !isSetlistPending) ||
     (update !== null && findLoadedSong({ ...update, songId }) !== null);
   const isSongMissing = song === null && !isLoaded;
 
