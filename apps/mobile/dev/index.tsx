@@ -6,8 +6,7 @@ import { Platform } from 'react-native';
 
 import { App } from '@/App';
 import { createServices } from '@/services/createServices';
-
-import { consoleReporting } from './consoleReporting';
+import { consoleReporting } from '@/services/reporting';
 
 const API_PORT = 8000;
 

@@ -1,4 +1,6 @@
-import type { Reporting } from './reporting';
+import { TurboModuleRegistry } from 'react-native';
+
+import { consoleReporting, type Reporting } from './reporting';
 
 async function sendReport(error: unknown, operation: string): Promise<void> {
   const { getCrashlytics, recordError } = await import('@react-native-firebase/crashlytics');
@@ -21,6 +23,8 @@ function logUnavailable(error: unknown): void {
 
 /** Firebase is imported on demand, because a build without its project file does not link it. */
 export function createCrashReporting(): Reporting {
+  // Unlinked, the import throws, and Metro makes that a fatal error instead of a rejection.
+  if (!TurboModuleRegistry.get('NativeRNFBTurboCrashlytics')) return consoleReporting;
   installGlobalHandlers().catch(logUnavailable);
   return {
     reportError: (error, operation) => {

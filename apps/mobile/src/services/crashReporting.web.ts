@@ -1,6 +1,6 @@
-import type { Reporting } from './reporting';
+import { consoleReporting, type Reporting } from './reporting';
 
 /** Crashlytics has no browser SDK, so reports go to the browser's console. */
 export function createCrashReporting(): Reporting {
-  return { reportError: (error, operation) => console.error(`${operation} failed:`, error) };
+  return consoleReporting;
 }
