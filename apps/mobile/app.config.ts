@@ -28,6 +28,7 @@ const appLinks = buildAppLinks(process.env.EXPO_PUBLIC_API_URL);
 const firebasePlugins: NonNullable<ExpoConfig['plugins']> = [
   '@react-native-firebase/app',
   '@react-native-firebase/crashlytics',
+  './plugins/withFirebaseStartup',
   // Firebase's Swift packages require dynamic linkage.
   ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
 ];
@@ -54,6 +55,13 @@ const config: ExpoConfig = {
     ...appLinks.android,
     package: APPLICATION_ID,
     googleServicesFile: firebaseFiles.android,
+    // Expo's template and the libraries declare these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -80,6 +88,9 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    // The interface is in English, so a right-to-left system language must not mirror it.
+    ['expo-localization', { supportsRTL: false }],
+    './plugins/withManifestOverrides',
     ...(firebaseFiles.ios || firebaseFiles.android ? firebasePlugins : []),
   ],
   experiments: { typedRoutes: true },
