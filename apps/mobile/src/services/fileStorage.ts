@@ -1,5 +1,6 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
+import { readBytes, writeBytes } from './chunkedFiles';
 import type { FileStorage } from './fileTypes';
 
 function deleteIfPresent(entry: File | Directory): void {
@@ -27,17 +28,9 @@ export async function writeAtomically(
 }
 
 export const fileStorage: FileStorage = {
-  writeFile: (path, bytes) => writeAtomically(path, (file) => file.write(bytes)),
-  readFile: (path) => getStoredFile(path).bytes(),
-  readRange: async (path, start, end) => {
-    const handle = getStoredFile(path).open(FileMode.ReadOnly);
-    try {
-      handle.offset = start;
-      return handle.readBytesSync(end - start);
-    } finally {
-      handle.close();
-    }
-  },
+  writeFile: (path, bytes) => writeAtomically(path, (file) => writeBytes(file, bytes)),
+  readFile: (path) => readBytes(getStoredFile(path)),
+  readRange: (path, start, end) => readBytes(getStoredFile(path), start, end),
   getFileSize: async (path) => getStoredFile(path).size,
   getFileUri: async (path) => getStoredFile(path).uri,
   listFiles: async (path) => {

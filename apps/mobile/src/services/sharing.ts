@@ -4,6 +4,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import Share from 'react-native-share';
 
+import { writeBytes } from './chunkedFiles';
 import type { Sharing } from './sharingTypes';
 
 export const sharing: Sharing = {
@@ -13,7 +14,7 @@ export const sharing: Sharing = {
     if (directory.exists) directory.delete();
     const file = new File(directory, sanitizeFileName(fileName));
     file.create({ intermediates: true });
-    await file.write(bytes);
+    await writeBytes(file, bytes);
     await shareAsync(file.uri, { mimeType });
   },
   shareLink: async ({ url, title }) => {

@@ -2,7 +2,7 @@ import { fromByteArray } from 'base64-js';
 import { withTimeout } from 'es-toolkit';
 import type { DOMProps } from 'expo/dom';
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
 import type { PdfRequest, PdfResponse, PdfTransport, RangeReader } from './pdfTypes';
@@ -34,7 +34,8 @@ function discardWebView(): void {
 }
 
 const WEB_VIEW_OPTIONS: DOMProps = {
-  useExpoDOMWebView: false,
+  // The page reads its props as it loads. On Android, react-native-webview injects them afterwards.
+  useExpoDOMWebView: Platform.OS === 'android',
   onContentProcessDidTerminate: discardWebView,
   onRenderProcessGone: discardWebView,
 };
