@@ -1,5 +1,6 @@
 import { isNoChord, splitChord } from '../chords/chord';
 import {
+  ARRANGEMENT,
   findBracketChords,
   findCommentChords,
   isChordLike,
@@ -34,7 +35,7 @@ const TUNING =
 
 /** Returns the parts of `text` if at least 70% of its tokens, signs and cues aside, are chords. */
 export function parseChordRow(text: string): ChordRow | null {
-  if (!mayBeChordRow(text) || TUNING.test(text)) return null;
+  if (!mayBeChordRow(text) || TUNING.test(text) || ARRANGEMENT.test(text)) return null;
   const row = tokenizeChordRow(text);
   if (hasInlineChords(text, row.tokens)) return null;
   const chordCount = row.tokens.filter(({ kind }) => kind === 'chord' || kind === 'noChord').length;
@@ -60,7 +61,7 @@ function isBracketedChord({ text }: Token): boolean {
 }
 
 /** Beside a word, A and E are more likely an article or a conjunction than a chord. */
-function mayBeWord(symbol: string): boolean {
+export function mayBeWord(symbol: string): boolean {
   return isWordLikeChord(symbol) || /^(?:A|E|Am|Hm)$/.test(symbol);
 }
 
@@ -69,7 +70,7 @@ function mayBeChordRow(text: string): boolean {
   const bareText = text.includes('[') ? text.replace(BRACKET, '') : text;
   if (THREE_WORDS.test(bareText) && !/ {2}|[:(|]/.test(bareText)) return false;
   if (bareText.includes(':') || mayHaveCapitalizedChord(bareText)) return true;
-  const firstWord = /[\w#é]+/.exec(bareText)?.[0] ?? '';
+  const firstWord = /[\w#áéóÁÉÓАВСЕНＡ-Ｇ]+/.exec(bareText)?.[0] ?? '';
   return splitChord(firstWord) !== null || isNoChord(firstWord);
 }
 

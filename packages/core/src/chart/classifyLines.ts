@@ -12,6 +12,7 @@ import { parseSectionLabel } from './sectionLabel';
 import { parseSegments } from './segments';
 import { parseSourceLines, splitLines } from './sourceLines';
 import { isFingeringLine, isTabLine } from './tablature';
+import { parseTrailingChords } from './trailingChords';
 
 export type LineKind = 'chords' | 'lyric' | 'label' | 'tab' | 'directive' | 'hidden' | 'blank';
 
@@ -35,6 +36,7 @@ const CONTROL_CHARACTERS = /[^\P{Cc}\s\u0085]/gu;
 const ENCLOSED_WORD = /[(<]([^\s()<>]{1,12})[)>]/g;
 /** The share of a song's chords from which a style of word-like chords counts as its own. */
 const MIN_STYLE_RATIO = 0.25;
+const MIN_TRAILING_CHORD_LINE_COUNT = 2;
 
 /** Returns what each line of `text` is, for a chart in either format or a mix of both. */
 export function classifyLines(text: string, overrides: LineOverrides = {}): ClassifiedLine[] {
@@ -48,7 +50,7 @@ export function classifyLines(text: string, overrides: LineOverrides = {}): Clas
       ? classifyLine(line)
       : { kind: line.type, text: line.text, chartLines: [line] },
   );
-  return convertHeaderFields(extendTabStaves(resolveAmbiguousRows(lines)))
+  return convertTrailingChords(convertHeaderFields(extendTabStaves(resolveAmbiguousRows(lines))))
     .map(convertPlayingInstruction)
     .map((line, index) => applyOverride(line, overrides[index]));
 }
@@ -80,13 +82,39 @@ function bracketChords(text: string): string {
   return /\]\p{L}/u.test(result) || result.indexOf('[') < result.lastIndexOf('[') ? result : text;
 }
 
+/** Reads fields up to the first chord. Key and capo can also follow an intro or a list of chords. */
 function convertHeaderFields(lines: ClassifiedLine[]): ClassifiedLine[] {
   let isInHeader = true;
-  return lines.map((line) => {
-    const chartLines = isInHeader && !line.chartLines ? parseHeaderField(line.text) : null;
-    if (chartLines) return { kind: 'directive', text: line.text, chartLines };
-    isInHeader &&= listLineChords(line).length === 0;
+  let isBeforeLyrics = true;
+  return lines.map((line, index) => {
+    if (!isBeforeLyrics || line.chartLines) return line;
+    const chartLines = parseHeaderField(line.text);
+    if (chartLines?.every(({ name }) => isInHeader || name === 'key' || name === 'capo')) {
+      return { kind: 'directive', text: line.text, chartLines };
+    }
+    const hasChords = listLineChords(line).length > 0;
+    isInHeader &&= !hasChords;
+    const isSung = line.kind === 'lyric' && (hasChords || lines[index - 1]?.row?.label === null);
+    isBeforeLyrics = isInHeader || !isSung;
     return line;
+  });
+}
+
+/** Brackets the chords to the right of each lyric, in a song that writes its chords there. */
+function convertTrailingChords(lines: ClassifiedLine[]): ClassifiedLine[] {
+  const isPlainRow = (line?: ClassifiedLine): boolean =>
+    line?.row?.tokens.every(({ kind }) => kind !== 'word') ?? false;
+  const matches = lines.map((line, index) => {
+    const mayBeLyric = line.row ? !isPlainRow(line) : line.kind === 'lyric';
+    return mayBeLyric && !isPlainRow(lines[index - 1]) ? parseTrailingChords(line.text) : null;
+  });
+  const certainCount = matches.filter(
+    (match, index) => match?.isAmbiguous === false && !lines[index]?.row,
+  ).length;
+  if (certainCount < MIN_TRAILING_CHORD_LINE_COUNT) return lines;
+  return lines.map((line, index) => {
+    const match = matches[index];
+    return match ? { kind: 'lyric', text: match.inlineText } : line;
   });
 }
 
@@ -120,7 +148,8 @@ function resolveAmbiguousRows(lines: ClassifiedLine[]): ClassifiedLine[] {
   const candidates = lines.filter((line) => !line.row?.isAmbiguous || !isVocalise(line));
   const symbols = candidates.flatMap(listLineChords);
   const counts = countBy(symbols, getChordStyle);
-  const distinctCounts = countBy([...new Set(symbols)], getChordStyle);
+  const distinctSymbols = new Set(symbols);
+  const distinctCounts = countBy([...distinctSymbols], getChordStyle);
   const isSongChord = (symbol: string): boolean => {
     const style = getChordStyle(symbol);
     return distinctCounts[style] > 1 && counts[style] / symbols.length >= MIN_STYLE_RATIO;
@@ -128,15 +157,21 @@ function resolveAmbiguousRows(lines: ClassifiedLine[]): ClassifiedLine[] {
 
   return lines.map((line) => {
     if (!line.row?.isAmbiguous) return line;
-    const isChordRow =
-      !isVocalise(line) && listLineChords(line).filter(isWordLikeChord).some(isSongChord);
+    const lineSymbols = listLineChords(line);
+    // `FA FA DO` repeats a syllable as `La la la` does, but has only the song's other chords.
+    const isChordRow = isVocalise(line)
+      ? new Set(lineSymbols.map((symbol) => symbol.toLowerCase())).size > 1 &&
+        lineSymbols.every((symbol) => distinctSymbols.has(symbol))
+      : lineSymbols.filter(isWordLikeChord).some(isSongChord);
     return isChordRow ? line : { kind: 'lyric', text: line.text };
   });
 }
 
 function getChordStyle(symbol: string): 'lowercase' | 'syllable' | 'letter' {
   if (symbol === symbol.toLowerCase()) return 'lowercase';
-  return /^(?:do|r[eé]|mi|fa(?!dd|ug)|sol|la|si|[a-h][#b]?(?:mi(?!n)|[ie]?s(?!us)|o))/i.test(symbol)
+  return /^(?:d[oó]|r[eé]|mi|f[aá](?!dd|ug)|sol|l[aá]|si|[a-h][#b]?(?:mi(?!n)|[ie]?s(?!us)|o))/i.test(
+    symbol,
+  )
     ? 'syllable'
     : 'letter';
 }

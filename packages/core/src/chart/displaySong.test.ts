@@ -13,6 +13,17 @@ describe('displaySong', () => {
     expect([soundingKey, listChords(lines)]).toEqual(['A', ['A', 'D', 'E7']]);
   });
 
+  it('keeps a lowercase chord minor as a Nashville number', () => {
+    const song = { body: '[C]Row [a]on [d7]home', originalKey: 'C', notation: 'german' } as const;
+    const { chart } = displaySong(song, { nashville: true });
+    expect(formatChordPro(chart)).toContain('[1]Row [6m]on [2m7]home');
+  });
+
+  it('reads a capo that shares its line with another directive', () => {
+    const song = { ...CAPO_SONG, body: `{comment: Slowly} {capo: 2}\n${SONG.body}` };
+    expect(displaySong(song).capoLabel).toBe('Capo 2 – play in G');
+  });
+
   it('lowers the shapes under a capo, and not the sounding key', () => {
     expect(displaySong(SONG, { capo: 5 })).toMatchObject({
       soundingKey: 'G',

@@ -6,7 +6,8 @@ import type { ChartLine, DirectiveLine } from './model';
 const DIRECTIVE_BY_FIELD: [RegExp, string][] = [
   [/^(?:title|song|song (?:title|name)|titel|titre|t[ií]tulo|titolo|canci[oó]n)$/, 'title'],
   [/^(?:artist[ae]?|band|group|grupo|interpret|int[eé]rprete|performed by|by)$/, 'artist'],
-  [/^(?:key|tonart|tono|tom|tonalidad|tonalit[eéà])$/, 'key'],
+  [/^(?:key|tonart|tono|tom|tonalidad|tonalit[eéà]|tonacja|toonsoort|тональность)$/, 'key'],
+  [/^(?:autore?|auteur)$/, 'author'],
   [/^(?:transposed ?key|in)$/, 'transposed_key'],
   [/^(?:tempo|bpm)$/, 'tempo'],
   [/^(?:time|time signature|meter)$/, 'time'],
@@ -17,10 +18,12 @@ const SELF_NAMED_FIELD = /^(?:duration|copyright|album|author|book|flow|\w+ (?:k
 const FIELD = /^(\p{L}[\p{L} #]{0,19})[:=](.*)$/u;
 /** Separates the fields of `Key: G  Capo: 2` or `Key - G | Tempo - 72`. */
 const FIELD_SEPARATOR = /[ |,;] (?=(?:key|capo|tempo|bpm|time)\b)/i;
+/** Separates table cells that a browser copied without spaces: `Tuning: DADGADKey: ACapo: 2`. */
+const CELL_BOUNDARY = /(?<=[\w#])(?=(?:Tuning|Key|Capo):)/;
 const NUMBER_FIELD = /^(tempo|bpm|time)(?: -)? (\d[\d/]{1,4}(?: ?bpm)?)$/i;
 const KEY_SENTENCE = /^\(?key(?: of| -)? (\S{1,5}(?: m[a-z]{2,4})?)\)?$/i;
 const CAPO_MENTION =
-  /\b(?:[ck]app?o(?:ed|traste)?|cejilla)[ :=.-]{0,4}(?:(?:on|at|in|en|the|el|fret|traste) ){0,3}(\w+)(?: (?:fret|bund|traste))?/i;
+  /(?:\b[ck]app?o(?:ed|traste|tasto|dast(?:er|re?))?|\bcejill[ao]|капо(?:дастр)?)(?:(?! -\d)[ :=.-]){0,4} ?(?:(?:on|at|in|en|im|al|na|на|op|the|el|fret|traste|case|bund) ){0,3}(-?\w+)(?:[.ª°º]? (?:fret|bund|traste|tasto|cas[ae]|progu|ладу))?/i;
 /** Restates what the reader's capo label says, and would be wrong after transposing. */
 const KEY_MENTION = /(?:play(?:ed)? in|key of) [A-H][#b]?m?(?!\w)/gi;
 const MAX_CAPO_LINE_LENGTH = 80;
@@ -43,6 +46,10 @@ const DIRECTIVE_BY_SERVICE_LINE: [RegExp, string][] = [
 /** Converts a line above the first chord, such as `Key: [G]` or `Capo 3rd fret`, to directives. */
 export function parseHeaderField(line: string): DirectiveLine[] | null {
   const text = line.trim();
+  const cells = text.split(CELL_BOUNDARY);
+  if (cells.length > 1 && cells.every((cell) => FIELD.test(cell))) {
+    return cells.flatMap((cell) => parseField(cell) ?? createDirective('comment', cell));
+  }
   const fields = text.split(FIELD_SEPARATOR).map((part) => parseField(part.trim()));
   return fields.every((field) => field !== null) ? fields.flat() : parseField(text);
 }

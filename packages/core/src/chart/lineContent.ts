@@ -8,7 +8,7 @@ import type { ChartLine, LineContent, Segment } from './model';
 import { formatSegments, joinLyrics, parseSegments } from './segments';
 
 const BAR_LINE = /[|‖𝄆𝄇]/u;
-const HORIZONTAL_RULE = /^[-=*_~¬—─]{3,}$/;
+const HORIZONTAL_RULE = /^[-=*_~`¬—─]{3,}$/;
 const REPEAT_COUNT = /^\(?(?:x\d|\dx)/i;
 
 /** Returns what the reader sees for a line with inline chords: a lyric or a grid. */

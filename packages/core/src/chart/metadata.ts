@@ -1,10 +1,10 @@
 import { compact } from 'es-toolkit';
 
 import { inferKey, isKnownChord, type Key, parseKey, transposeKey } from '../chords';
-import { scoreKeyFit } from '../chords/keyInference';
+import { areChordsDiatonic, scoreKeyFit } from '../chords/keyInference';
 import { CAPO_RANGE } from '../library/limits';
 import { collectChords } from './chordSymbols';
-import { getDirectiveValues } from './directives';
+import { getDirectiveValues, isDirective } from './directives';
 import type { Chart, ChartLine } from './model';
 
 export interface Credits {
@@ -50,17 +50,44 @@ export function countHeaderLines(lines: ChartLine[]): number {
   return index < 0 ? lines.length : index;
 }
 
+/**
+ * Moves a `{key}` that follows the first chord into a header that has none, if it is no key change:
+ * it ends the file, or the chords before it are in that key too.
+ */
+export function hoistKeyDirective(chart: Chart): Chart {
+  const { lines, notation } = chart;
+  const index = lines.findIndex((line) => isDirective(line, 'key'));
+  const keyLine = lines[index];
+  if (keyLine?.type !== 'directive' || index < countHeaderLines(lines)) return chart;
+  const key = parseKey(keyLine.value, notation);
+  if (!key) return chart;
+
+  const [earlierLines, laterLines] = [lines.slice(0, index), lines.slice(index + 1)];
+  const symbols = collectChords(earlierLines);
+  const writtenKey = resolveWrittenKey(chart, key);
+  const isSongKey =
+    !laterLines.some(hasChords) ||
+    inferKey(symbols, notation) === writtenKey ||
+    areChordsDiatonic(symbols, writtenKey, notation);
+  return isSongKey ? { lines: [keyLine, ...earlierLines, ...laterLines], notation } : chart;
+}
+
 /** Returns the key of the chords as written, from the header's `{key}` or else by inference. */
 export function detectWrittenKey(chart: Chart): Key | null {
   const { lines, notation } = chart;
   const [value] = getDirectiveValues(lines.slice(0, countHeaderLines(lines)), 'key');
   const declaredKey = value === undefined ? null : parseKey(value, notation);
-  if (declaredKey === null) return inferKey(collectChords(lines), notation);
+  return declaredKey
+    ? resolveWrittenKey(chart, declaredKey)
+    : inferKey(collectChords(lines), notation);
+}
 
+/** Under a capo, some authors declare the key of the shapes and others the sounding key. */
+export function resolveWrittenKey(chart: Chart, declaredKey: Key): Key {
+  const { lines, notation } = chart;
   const capo = getSourceCapo(chart);
   if (capo === 0) return declaredKey;
 
-  // Under a capo, some authors declare the key of the shapes and others the sounding key.
   const symbols = collectChords(lines);
   const shapeKey = transposeKey(declaredKey, -capo);
   const isSoundingKey =

@@ -108,3 +108,45 @@ describe('parseSongs', () => {
     expect(songs[1]?.body).toBe('[G]On[*softly]');
   });
 });
+
+describe('key and capo', () => {
+  it.each([
+    'Capotraste na 2ª casa',
+    'Kapodaster 2. Bund',
+    'Capotasto 2',
+    'Tuning: E A D G B EKey: ACapo: 2nd fret',
+    'Intro: G C\nKey: A\nCapo 2',
+  ])('reads %j as G shapes that sound in A', (header) => {
+    expect(parseSong(`${header}\n\n${VERSE}`)).toMatchObject({
+      originalKey: 'A',
+      body: expect.stringContaining('{capo: 2}'),
+    });
+  });
+
+  it('does not read a negative capo as a fret', () => {
+    expect(parseSong(`Capo: -2\n\n${VERSE}`).originalKey).toBe('G');
+  });
+
+  it.each([
+    ['after an intro', '[C] [G]\n{key: G}\n[C]Row', '[C] [G]\n[C]Row'],
+    ['at the end', '[C]Row [F]on\n{key: G}', '[C]Row [F]on'],
+  ])("takes a {key} %s as the song's key", (_position, source, body) => {
+    expect(parseSong(source)).toMatchObject({ originalKey: 'G', body });
+  });
+
+  it('keeps a {key} that the earlier chords contradict as a key change', () => {
+    const body = '[C]Row [F]on [G]and [C]on\n{key: D}\n[D]Row';
+    expect(parseSong(body)).toMatchObject({ originalKey: 'C', body });
+  });
+});
+
+describe('rows of bracketed chords', () => {
+  it('merges them onto the lyrics below', () => {
+    expect(parseSong('[G] [C]\nRow on\n[D]\nHome').body).toBe('[G]Row [C]on\n[D]Home');
+  });
+
+  it('leaves them in a song with inline chords', () => {
+    const body = '[G] [C]\nRow on\n[D]\nHome\n[G]Again';
+    expect(parseSong(body).body).toBe(body);
+  });
+});

@@ -2,12 +2,19 @@ import { dropRightWhile, dropWhile, mapKeys, sumBy, uniq } from 'es-toolkit';
 
 import { type Key, type Notation, parseKey } from '../chords';
 import { MAX_ARTIST_LENGTH, MAX_BODY_BYTES, MAX_TITLE_LENGTH } from '../library/limits';
+import { mergeBracketRows } from './bracketRows';
 import { formatChordProLine, splitInlineDirectives } from './chordPro';
 import type { LineOverrides } from './classifyLines';
 import { getDirectiveValues, isDirective, parseDirective } from './directives';
 import { getTransposePreference } from './displaySong';
 import { convertBracedNote } from './headerFields';
-import { countHeaderLines, detectSoundingKey, parseCapo, parseTransposition } from './metadata';
+import {
+  countHeaderLines,
+  detectSoundingKey,
+  hoistKeyDirective,
+  parseCapo,
+  parseTransposition,
+} from './metadata';
 import type { Chart, ChartLine } from './model';
 import { parseChordsOverLyrics } from './parseChordsOverLyrics';
 import { readDuration, readName, readTags, readTempo, readTimeSignature } from './songFields';
@@ -81,7 +88,10 @@ export function splitSongs(text: string): { songText: string; firstLineIndex: nu
 export function parseSong(text: string, options: ParseSongOptions = {}): ParsedSong {
   assertBodySize(text);
   const { lines, notation } = parseChordsOverLyrics(text, { overrides: options.overrides });
-  const chart = { lines: lines.flatMap(splitInlineDirectives), notation };
+  const chart = hoistKeyDirective({
+    lines: mergeBracketRows(lines.flatMap(splitInlineDirectives)),
+    notation,
+  });
   if (!CHORDPRO_HEADER.test(text)) chart.lines = chart.lines.map(convertBracedNote);
 
   const fields = {

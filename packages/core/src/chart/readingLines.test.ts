@@ -15,6 +15,10 @@ function describeLines(source) {
 }
 
 describe('buildReadingLines', () => {
+  it('heads a numbered reference with its kind', () => {
+    expect(describeLines('{Verse 2}\n[G]Row')).toEqual(['label: Verse 2', '[G]Row']);
+  });
+
   it('expands a chorus reference', () => {
     expect(describeLines('{soc}\n[C]Row on\n{eoc}\n[G]Second mile\n{chorus}')).toEqual([
       'label: Chorus',

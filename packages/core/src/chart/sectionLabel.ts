@@ -6,7 +6,10 @@ const KEYWORDS_BY_KIND: [SectionKind, string][] = [
   ['chorus', 'chorus|refrain|refr[eé]ng?|refrão|refrein|ref|coro|estribillo|ritornello|припев'],
   ['verse', 'verses?|vers|verso|strophe|strofa|estrofa|couplet|sloka|zwrotka|куплет'],
   ['bridge', 'bridge|puente|ponte?|brücke|middle (?:8|eight)'],
-  ['intro', 'intro|introduction|introducci[oó]n|introduzione|vorspiel|předehra|вступление'],
+  [
+    'intro',
+    'intro|introduction|introducci[oó]n|introdução|introduzione|vorspiel|wstęp|předehra|вступление',
+  ],
   [
     'instrumental',
     'instrumental|instr|interlude|interludio|solo|sólo|assolo|break|riff|turnaround|vamp|' +
@@ -28,7 +31,7 @@ const LABEL_START = new RegExp(`^(?:(?:${QUALIFIER}) )?(${KEYWORD})(?![a-zà-ž�
 /** What can follow the keyword: a number or letter, a repeat count, a remark in parentheses. */
 const LABEL_END =
   /^\.?(?: *#?\d{1,2}[a-z]?\.?| [IVX]{1,4}| [A-D])?(?: +(?:[xX] ?\d|\d ?[xX]))?(?: *\([^()]*\))?$/;
-const CAPITALIZED_NAME = /^\p{Lu}[\p{L}-]*(?: [\p{Lu}\d][\p{L}\d]*)?$/u;
+const CAPITALIZED_NAME = /^\p{Lu}[\p{L}-]*[\d.]?(?: [\p{Lu}\d][\p{L}\d]*)?$/u;
 const DECORATION = /^[-=*_~(< ]+|[-=*_~> ]+$/g;
 const MAX_LABEL_LENGTH = 60;
 const MAX_COMMENT_LABEL_LENGTH = 24;

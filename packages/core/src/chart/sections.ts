@@ -122,9 +122,13 @@ class SectionBuilder {
   }
 
   private recallSection(line: DirectiveLine): void {
-    const label = removeMarkup(getBlockLabel(line));
+    const value = removeMarkup(getBlockLabel(line));
+    const label = /^\d+$/.test(value) ? `${capitalize(line.name)} ${value}` : value;
     const kind = getSectionKind(line.name) ?? 'other';
-    const target = this.recallTargets.get(`${kind} ${label}`) ?? this.recallTargets.get(kind);
+    const target =
+      this.recallTargets.get(`${kind} ${value}`) ??
+      this.recallTargets.get(`${kind} ${label}`) ??
+      this.recallTargets.get(kind);
     if (label || !this.isEmptySection(kind)) {
       this.startSection(kind, label || target?.label || capitalize(line.name));
     }

@@ -5,6 +5,8 @@ type VerbatimLine = Exclude<ChartLine, { type: 'lyric' }>;
 type VerbatimType = 'tab' | 'chords' | 'hidden';
 
 const UNUSUAL_LINE_BREAKS = ['\r\n', '\r', '\u2028', '\u2029', '\u0085', '\v', '\f'];
+/** A sung line ends a block that is never closed. */
+const INLINE_CHORD = /\[[A-H][^\s\]]{0,12}\]\p{L}{2}/u;
 const LINE_TYPE_BY_BLOCK = new Map<string, VerbatimType>([
   ['tab', 'tab'],
   ['grid', 'chords'],
@@ -49,6 +51,7 @@ export function parseSourceLines<Content>(
       if (endsAtBlankLine && !directives[index - 1]) blockType = undefined;
       return { type: 'blank', text };
     }
+    if (endsAtBlankLine && INLINE_CHORD.test(text)) blockType = undefined;
     if (text[0] === '#' && blockType !== 'tab') return { type: 'hidden', text };
     return blockType ? { type: blockType, text } : parseContent(text);
   });

@@ -30,7 +30,7 @@ describe('transposeChart', () => {
 
   it.each([
     ['German', '{key: F}\n[F]Leiser [B]Wind am [H7]Tor', '{key: G}\n[G]Leiser [C]Wind am [C#7]Tor'],
-    ['letter', '[C] [Do7] [G]', '[D] [Eo7] [A]'],
+    ['letter', '[C] [Do7] [Do] [G]', '[D] [Eo7] [Eo] [A]'],
     ['Czech', '[Ami] [E7]', '[Hmi] [F#7]'],
     ['solfège', '[Do] [SOL7/SI] [lam]', '[Re] [LA7/DO#] [sim]'],
   ])('stays in %s notation', (_notation, source, expectedSource) => {
@@ -43,6 +43,7 @@ describe('transposeChart', () => {
       '{key: G}\n{start_of_grid}\n| G . D/F# . | % |\n{end_of_grid}',
       '{key: A}\n{start_of_grid}\n| A . E/G# . | % |\n{end_of_grid}',
     ],
+    ['a lyric after an unclosed tab', '{sot}\ne|--3--|\n[G]Row', '{sot}\ne|--3--|\n[A]Row'],
     ['parentheses', '[(G] [C)] [D(hold)]', '[(A] [D)] [E(hold)]'],
     ['one bracket', '[G-C] [| G /// | D/// |] [E riff]', '[A-D] [| A /// | E/// |] [F# riff]'],
     ['a line without brackets', 'G C D', 'A D E'],
@@ -53,6 +54,22 @@ describe('transposeChart', () => {
   });
 
   it.each([
+    ['typographic signs', '[C△7] [G⁷] [B˚]', '[D△7] [A⁷] [C#˚]'],
+    ['rare suffixes', '[C1] [B0] [Fadd10] [Gdom7]', '[D1] [C#0] [Gadd10] [Adom7]'],
+    ['a spaced suffix', '[C maj7] [A min]', '[D maj7] [B min]'],
+    ['Cyrillic homoglyphs', '[\u0410m] [\u04157] [\u0421]', '[Bm] [F#7] [D]'],
+    ['full-width characters', '[Ａ] [F＃m]', '[B] [G#m]'],
+    ['a misplaced sharp', '[D] [Fm#]', '[E] [G#m]'],
+    ['a missing slash', '[G] [DF#]', '[A] [E/G#]'],
+    ['Portuguese accents', '[Dó] [Fá] [Lám]', '[Re] [Sol] [Sim]'],
+    ['an uppercase flat', '[FA] [SIB]', '[SOL] [DO]'],
+  ])('moves chords with %s', (_spelling, source, expectedSource) => {
+    expect(transposeSource(source)).toBe(expectedSource);
+  });
+
+  it.each([
+    '{comment: V1 C V2 C B C C}',
+    'V1 C C B B C C',
     '[N.C.] [Xyz] [*A] [6m]',
     '[A cappella] [Part B] [D.C. al Fine]',
     '{comment: A little slower}',

@@ -7,7 +7,7 @@ export interface Chord {
   bass: Note | null;
 }
 
-/** The text of each part of a chord symbol. Joined in this order, they give the symbol. */
+/** The text of each part of a chord symbol. Joined in this order, they give the normalized symbol. */
 export interface ChordSpelling {
   opening: string;
   root: string;
@@ -24,26 +24,39 @@ export type ChordQuality = 'major' | 'minor' | 'diminished';
 export const MAX_CHORD_LENGTH = 32;
 
 const ACCIDENTAL = '##|bb|[#b♯♭]|sharp|flat';
-const SYLLABLE = '[Dd]o|[Rr][eé]|[Mm]i|[Ff]a|[Ss]ol|[Ll]a|[Ss]i|DO|R[EÉ]|MI|FA|SOL|LA|SI';
-const NOTE = `(?:${SYLLABLE})(?:${ACCIDENTAL})?|[AEae]s|[A-Ha-h](?:${ACCIDENTAL}|es|(?<![BbHh])is)?`;
+const SYLLABLE =
+  '[Dd][oó]|[Rr][eé]|[Mm]i|[Ff][aá]|[Ss]ol|[Ll][aá]|[Ss]i|D[OÓ]|R[EÉ]|MI|F[AÁ]|SOL|L[AÁ]|SI';
+const NOTE = `(?:${SYLLABLE})(?:${ACCIDENTAL}|(?<=[A-Z])B)?|[AEae]s|[A-Ha-h](?:${ACCIDENTAL}|es|(?<![BbHh])is)?`;
 const SUFFIX_PART = [
-  '[Mm][Aa][Jj]|[Mm]a(?=\\d)|j(?=7)|[Mm]in|MIN|mi|moll|dur|m(?!m(?!a))|M(?!M)',
+  '[Mm][Aa][Jj]|[Mm]a(?=\\d)|(?:j|dom)(?=7)|[Mm]in|MIN|mi|moll|dur|m(?!m(?!a))|M(?!M)',
   '[Dd]im|DIM|[Aa]ug|AUG|[Ss]us|SUS|s(?=[24])|[Aa]dd|ADD|alt|(?:no|omit)(?= ?\\d)',
-  '1[13]|[2-9]|(?<=3)rd|(?<=[4-9])th',
+  '1[013]|[2-9¹²³⁴⁵⁶⁷⁹]|(?<=3)rd|(?<=[4-9])th',
   '[#b♯♭](?=\\d)|(?<=\\d)[#b♯♭](?!\\d)',
   '/(?=[#b+-]?\\d|maj|add|sus)|(?<=\\d),(?=[#b\\d])',
-  ' (?=\\(?(?:add|sus|no|[#b]?\\d))',
-  '(?<!-)-(?!-)|[+°ºøØΔ∆^()]',
+  ' (?=\\(?(?:add|sus|no|maj|min|dim|aug|m7?$|[#b]?\\d))',
+  '(?<!-)-(?!-)|[+°º˚øØΔ∆△^()]',
 ].join('|');
-const DIMINISHED_SIGN = '(?:(?<=[A-H#b])o)?';
+/** Valid only directly after a letter root: `Co7` and `C0` are diminished, and `C1` is a unison. */
+const ROOT_SIGN = '(?:(?<=[A-H#b])(?:[o0]|1(?!\\d)))?';
 const CHORD = new RegExp(
-  `^(\\(?)(${NOTE})(${DIMINISHED_SIGN}(?:${SUFFIX_PART})*?)(?:( ?/ ?|add(?=[A-H]))(${NOTE}))?([)*'’†!?]*)$`,
+  `^(\\(?)(${NOTE})(${ROOT_SIGN}(?:${SUFFIX_PART})*?)(?:( ?/ ?|add(?=[A-H]))(${NOTE}))?([)*'’†!?]*)$`,
 );
 const NO_CHORD = /^\(?(?:N\.? ?C\.?|N\/C|n\.c\.?|[Nn]o [Cc]hords?|[Tt]acet)\)?$/;
 const NASHVILLE_NUMBER = new RegExp(`^\\(?[#b]?[1-7]o?(?:${SUFFIX_PART})*(?:/[#b]?1)?\\)?$`);
 
+/** Cyrillic and full-width keyboards produce characters that look like those of a chord. */
+const HOMOGLYPH = /[АВСЕНＡ-Ｇｍ＃]/g;
+const LATIN_BY_CYRILLIC: Record<string, string> = { А: 'A', В: 'B', С: 'C', Е: 'E', Н: 'H' };
+/** Matches the end of `Fm#`, a common misspelling of `F#m`. */
+const MISPLACED_SHARP = /m#(?=$|\/)/;
+/** Matches the root of `DF#`, a first inversion that lacks its slash. */
+const ROOT_WITHOUT_SLASH = /^(?=(?:DF|AC|EG|BD)#$)./;
+
 const NOTE_BY_LETTER = { f: -1, c: 0, g: 1, d: 2, a: 3, e: 4, b: 5, h: 5 };
-const NOTE_BY_SYLLABLE = { fa: -1, do: 0, sol: 1, re: 2, ré: 2, la: 3, mi: 4, si: 5 };
+// prettier-ignore
+const NOTE_BY_SYLLABLE = {
+  fa: -1, fá: -1, do: 0, dó: 0, sol: 1, re: 2, ré: 2, la: 3, lá: 3, mi: 4, si: 5,
+};
 // prettier-ignore
 const FIFTHS_BY_ACCIDENTAL: Record<string, number> = {
   '#': 7, '♯': 7, is: 7, sharp: 7, '##': 14,
@@ -80,8 +93,15 @@ export function splitChord(symbol: string): ChordSpelling | null {
   return spelling;
 }
 
+function normalizeSymbol(symbol: string): string {
+  return symbol
+    .replace(HOMOGLYPH, (character) => LATIN_BY_CYRILLIC[character] ?? character.normalize('NFKC'))
+    .replace(MISPLACED_SHARP, '#m')
+    .replace(ROOT_WITHOUT_SLASH, '$&/');
+}
+
 function matchChord(symbol: string): ChordSpelling | null {
-  const match = CHORD.exec(symbol);
+  const match = CHORD.exec(normalizeSymbol(symbol));
   if (!match) return null;
   const [, opening = '', root = '', suffix = '', slash = '', bass = '', closing = ''] = match;
   const isSuffixOpen = suffix.lastIndexOf('(') > suffix.lastIndexOf(')');
@@ -90,11 +110,12 @@ function matchChord(symbol: string): ChordSpelling | null {
     : { opening, root, suffix, slash, bass, closing };
 }
 
-/** Like `splitChord`, except that `Do7` is D diminished outside a solfège song. */
+/** Like `splitChord`, except that `Do` and `Do7` are D diminished outside a solfège song. */
 export function splitChordInNotation(symbol: string, notation: Notation): ChordSpelling | null {
   const spelling = splitChord(symbol);
-  const isDiminished = notation !== 'solfege' && spelling?.root === 'Do' && spelling.suffix === '7';
-  return isDiminished ? { ...spelling, root: 'D', suffix: 'o7' } : spelling;
+  const isDiminished =
+    notation !== 'solfege' && spelling?.root === 'Do' && /^7?$/.test(spelling.suffix);
+  return isDiminished ? { ...spelling, root: 'D', suffix: `o${spelling.suffix}` } : spelling;
 }
 
 export function isSolfegeName(noteName: string): boolean {
@@ -112,23 +133,39 @@ export function parseNoteName(noteName: string, notation: Notation): Note {
 export function parseChord(symbol: string, notation: Notation = 'letter'): Chord | null {
   const spelling = splitChordInNotation(symbol, notation);
   if (!spelling) return null;
-  // German and Polish charts write a minor chord as a lowercase letter.
-  const isImpliedMinor = notation === 'german' && isLowercaseMinor(spelling);
   return {
     root: parseNoteName(spelling.root, notation),
-    suffix: isImpliedMinor ? `m${spelling.suffix}` : spelling.suffix,
+    suffix: getExplicitSuffix(spelling, notation),
     bass: spelling.bass ? parseNoteName(spelling.bass, notation) : null,
   };
 }
 
+/** Returns the suffix with the `m` that German and Polish charts imply by a lowercase root. */
+export function getExplicitSuffix(spelling: ChordSpelling, notation: Notation): string {
+  const isImpliedMinor = notation === 'german' && isLowercaseMinor(spelling);
+  return isImpliedMinor ? `m${spelling.suffix}` : spelling.suffix;
+}
+
 export function isLowercaseMinor({ root, suffix }: ChordSpelling): boolean {
-  return root[0] !== root[0]?.toUpperCase() && !isSolfegeName(root) && /^\d*$/.test(suffix);
+  return root[0] !== root[0]?.toUpperCase() && /^(?!5)\d*$/.test(suffix);
+}
+
+/** Tells whether a song's distinct `chords` mark minor by case alone: `C a d G`, `DO la re SOL`. */
+export function marksMinorByLowercase(chords: ChordSpelling[]): boolean {
+  const lowercaseChords = chords.filter(isLowercaseMinor);
+  const [firstChord] = lowercaseChords;
+  if (!firstChord || lowercaseChords.length === chords.length) return false;
+  // The only lowercase chord of `C F G g` is more likely a typing error or a bass note.
+  const isStray =
+    lowercaseChords.length === 1 &&
+    chords.some((chord) => chord !== firstChord && chord.root.toLowerCase() === firstChord.root);
+  return !isStray && chords.every(({ suffix }) => getChordQuality(suffix) !== 'minor');
 }
 
 export function getChordQuality(suffix: string): ChordQuality {
   if (suffix === '') return 'major';
-  if (/^(?:dim|[o°ºø]|(?:mi?n?|-)7\(?[b♭-]5)/.test(suffix)) return 'diminished';
-  return /^(?:m(?!a(?:j|\d))|Min|MIN|-)/.test(suffix) ? 'minor' : 'major';
+  if (/^ ?(?:[Dd]im|DIM|[o0°º˚øØ]|(?:mi?n?|-)7\(?[b♭-]5)/.test(suffix)) return 'diminished';
+  return /^ ?(?:m(?!a(?:j|\d))|Min|MIN|-)/.test(suffix) ? 'minor' : 'major';
 }
 
 export function isNoChord(symbol: string): boolean {

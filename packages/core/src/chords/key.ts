@@ -1,4 +1,4 @@
-import { getChordQuality, parseChord, parseNoteName } from './chord';
+import { getChordQuality, isSolfegeName, parseChord, parseNoteName } from './chord';
 import { formatNote, getPitchClass, normalizeSemitones, type Notation, type Note } from './note';
 
 /** A key in letter notation, as `parseKey` returns it and as it is stored: `Bb`, `F#m`. */
@@ -23,8 +23,8 @@ export function parseKey(text: string, notation: Notation = 'letter'): Key | nul
     .replace(MINOR_WORD, 'm')
     .replace(MAJOR_WORD, '')
     .match(/[^\s[\]()/,;.]+/) ?? [''];
-  const isGerman = /(?:dur|moll)\b/i.test(description);
-  const chord = parseChord(symbol, isGerman ? 'german' : notation);
+  const letterNotation = /(?:dur|moll)\b/i.test(description) ? 'german' : notation;
+  const chord = parseChord(symbol, isSolfegeName(symbol) ? 'solfege' : letterNotation);
   if (!chord) return null;
   return formatNote(chord.root) + (getChordQuality(chord.suffix) === 'minor' ? 'm' : '');
 }

@@ -1,6 +1,14 @@
-import { type ChordQuality, getChordQuality, parseChord } from './chord';
+import {
+  type ChordQuality,
+  getChordQuality,
+  isLowercaseMinor,
+  marksMinorByLowercase,
+  parseNoteName,
+  splitChord,
+  splitChordInNotation,
+} from './chord';
 import { getTonic, isMinorKey, type Key, listKeys } from './key';
-import { getPitchClass, type Notation } from './note';
+import { getPitchClass, normalizeSemitones, type Notation } from './note';
 
 /** How typical a chord of each quality is, indexed by the semitones from the tonic to its root. */
 type KeyProfile = Record<ChordQuality, number[]>;
@@ -22,6 +30,10 @@ const MINOR_PROFILE: KeyProfile = {
 /** Added for opening or closing on the tonic; on the scale of the profiles. */
 const FIRST_CHORD_BONUS = 2.3;
 const LAST_CHORD_BONUS = 1;
+/** Later chords are ignored, the last aside, so that a song that modulates gets its opening key. */
+const MAX_OPENING_CHORD_COUNT = 64;
+/** The lowest value in a profile for a chord of the key's own scale. */
+const MIN_DIATONIC_WEIGHT = 4;
 
 interface Triad {
   pitchClass: number;
@@ -36,13 +48,16 @@ function countTriads(symbols: string[], notation: Notation): Triad[] {
   const counts = new Map<string, number>();
   for (const symbol of symbols) counts.set(symbol, (counts.get(symbol) ?? 0) + 1);
 
+  const chords = [...counts.keys()].map(splitChord).filter((chord) => chord !== null);
+  const isCaseSignificant = notation === 'german' || marksMinorByLowercase(chords);
   const triads: Triad[] = [];
   counts.forEach((count, symbol) => {
-    const chord = parseChord(symbol, notation);
+    const chord = splitChordInNotation(symbol, notation);
     if (!chord) return;
     triads.push({
-      pitchClass: getPitchClass(chord.root),
-      quality: getChordQuality(chord.suffix),
+      pitchClass: getPitchClass(parseNoteName(chord.root, notation)),
+      quality:
+        isCaseSignificant && isLowercaseMinor(chord) ? 'minor' : getChordQuality(chord.suffix),
       frequency: count / symbols.length,
       tonicBonus:
         (symbol === symbols[0] ? FIRST_CHORD_BONUS : 0) +
@@ -69,9 +84,20 @@ export function scoreKeyFit(symbols: string[], key: Key, notation: Notation): nu
   return scoreTriads(countTriads(symbols, notation), getPitchClass(getTonic(key)), isMinorKey(key));
 }
 
+/** Tells whether every chord of `symbols` is built on the scale of `key`. */
+export function areChordsDiatonic(symbols: string[], key: Key, notation: Notation): boolean {
+  const profile = isMinorKey(key) ? MINOR_PROFILE : MAJOR_PROFILE;
+  const tonicPitchClass = getPitchClass(getTonic(key));
+  return countTriads(symbols, notation).every(({ pitchClass, quality }) => {
+    const weight = profile[quality][normalizeSemitones(pitchClass - tonicPitchClass)] ?? 0;
+    return weight >= MIN_DIATONIC_WEIGHT;
+  });
+}
+
 /** Returns the key that best fits a song's chord `symbols`, or null if there are none. */
 export function inferKey(symbols: string[], notation: Notation = 'letter'): Key | null {
-  const triads = countTriads(symbols, notation);
+  const openingSymbols = symbols.slice(0, -1).slice(0, MAX_OPENING_CHORD_COUNT);
+  const triads = countTriads([...openingSymbols, ...symbols.slice(-1)], notation);
   if (triads.length === 0) return null;
 
   let bestKey: Key | null = null;

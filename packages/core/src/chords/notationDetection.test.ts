@@ -13,6 +13,12 @@ describe('detectNotation', () => {
     ['Es As B', 'german'],
     ['C Ami Dmi G', 'german'],
     ['C a d G', 'german'],
+    ['C a F G', 'german'],
+    ['d F g Bb', 'german'],
+    ['Dm B Gm A7', 'german'],
+    ['D b e A', 'letter'],
+    ['C F G g', 'letter'],
+    ['E5 g#5 B5 A5', 'letter'],
     ['Sim Em La Re', 'solfege'],
   ])('reads %s as %s', (chords, expectedNotation) => {
     expect(detectNotation(chords.split(' '))).toBe(expectedNotation);

@@ -1,8 +1,8 @@
 import {
   type ChordSpelling,
   getChordQuality,
-  isLowercaseMinor,
   isSolfegeName,
+  marksMinorByLowercase,
   splitChord,
 } from './chord';
 import { inferKey, scoreKeyFit } from './keyInference';
@@ -16,10 +16,14 @@ export function detectNotation(symbols: string[]): Notation {
 
   const noteNames = new Set(chords.flatMap(({ root, bass }) => [root, bass]));
   if (noteNames.has('H') || noteNames.has('h')) return 'german';
+
+  const hasB = noteNames.has('B') || noteNames.has('b');
+  const hasLowercaseMinors = marksMinorByLowercase(chords);
+  if (hasLowercaseMinors && !hasB) return 'german';
   if (noteNames.has('Bb') || noteNames.has('B♭') || noteNames.has('Bes')) return 'letter';
 
-  const hasGermanSpelling = chords.some(isGermanSpelling) || marksMinorByLowercase(chords);
-  if (!noteNames.has('B')) return hasGermanSpelling ? 'german' : 'letter';
+  const hasGermanSpelling = hasLowercaseMinors || chords.some(isGermanSpelling);
+  if (!hasB) return hasGermanSpelling ? 'german' : 'letter';
   if (!hasGermanSpelling && !isFlatKeyWithB(chords)) return 'letter';
   return scoreNotation(symbols, 'german') > scoreNotation(symbols, 'letter') ? 'german' : 'letter';
 }
@@ -29,20 +33,16 @@ function isGermanSpelling({ root, suffix }: ChordSpelling): boolean {
   return root.endsWith('s') || (suffix.startsWith('mi') && suffix[2] !== 'n');
 }
 
-function marksMinorByLowercase(chords: ChordSpelling[]): boolean {
-  const lowercaseCount = chords.filter(isLowercaseMinor).length;
-  if (lowercaseCount < 2 || lowercaseCount === chords.length) return false;
-  return chords.every(({ suffix }) => getChordQuality(suffix) !== 'minor');
-}
-
-/** B beside F is B flat, unless the song has a chord that B natural leads to or belongs with. */
+/** B beside F or Gm is B flat, unless the song has a chord that B natural belongs with. */
 function isFlatKeyWithB(chords: ChordSpelling[]): boolean {
   const impliesBNatural = ({ root, suffix, bass }: ChordSpelling): boolean =>
     root === 'E' ||
     /[#♯]/.test(root) ||
     (bass === 'B' && !chords.some((chord) => chord.root === 'B')) ||
     (root === 'B' && getChordQuality(suffix) !== 'major');
-  return chords.some((chord) => chord.root === 'F') && !chords.some(impliesBNatural);
+  const impliesBFlat = ({ root, suffix }: ChordSpelling): boolean =>
+    root === 'F' || (root === 'G' && getChordQuality(suffix) === 'minor');
+  return chords.some(impliesBFlat) && !chords.some(impliesBNatural);
 }
 
 function scoreNotation(symbols: string[], notation: Notation): number {

@@ -16,11 +16,12 @@ const MARK = /^(?:[^\p{L}\p{N}]+|\(?(?:[x×*] ?\d{1,2}|\d{1,2}[x×]?|x)[.,]?\)?)
 /** `D.C.` and `D.S.` are instructions, not pairs of chords. */
 const ABBREVIATION = /^\(?(?:[A-Z]\.){2}|^\(?D\.[CS]\b/;
 const MAX_COMPOUND_LENGTH = 80;
-/** Ways to join chords without a space, tried in this order: `C-G`, `G///`, `G/Dm`, `D2F#`. */
+/** Ways to join tokens without a space, tried in order: `C-G`, `G///`, `G/Dm`, `D2F#`, `Ex2`. */
 const COMPOUND_SEPARATORS = [
   /([-–—,.…_>~:;=→]+|\/{2,}|^\/|\/$)/,
   /([/\\()])/,
   /(?<=[\d#m])(?=[A-G])|(?<=^[A-G])(?=[A-G](?:[#\d]|sus))/,
+  /(?<=.)(?=[x×]\d$)/,
 ];
 
 /** Splits a chord line, a grid line or the content of a bracket. Brackets count as whitespace. */
@@ -74,7 +75,7 @@ export function isChordLike(text: string): boolean {
   return /^[A-H](?:[a-z]{0,4}[#\d/]|[b-dgj-m]?$)/.test(text);
 }
 
-const ARTICLE_PHRASE = /^A (?!riff|bass|chord|lick|run|shape|barr?e?\b)\p{L}/iu;
+const ARTICLE_PHRASE = /^A (?!minor|major|riff|bass|chord|lick|run|shape|barr?e?\b)\p{L}/iu;
 
 /**
  * Returns the chords in the content of a bracket: `G`, `C-G`, `| Bb /// | F |`, `E riff`.
@@ -108,8 +109,10 @@ const POSSIBLE_CHORD =
   /\b(?:[A-H]|Do|Re|Mi|Fa|Sol|La|Si)b?(?![a-z])|\b[A-HLMRS][a-z]{0,3}(?:m\b|maj|sus|add|dim|m?i?\d)/;
 const UNMISTAKABLE_CHORD = /[#/]|m\d|maj|sus|add|dim/;
 /** Notes in a comment on these subjects do not depend on the key. */
-const FIXED_PITCH_SUBJECT =
+export const FIXED_PITCH_SUBJECT =
   /\b(?:original|tun(?:e|ed|ing)|capo|strings?|ladění|stimmung|afinaci[oó]n)/i;
+/** Matches an order of sections, such as `V1 C V2 C B C`, whose C and B are no chords. */
+export const ARRANGEMENT = /\bV\d?(?:[ ,-]{1,3}(?:PC|[VCBPIEOTR])\d?(?![\w#])){3}/;
 const CHORD_PREPOSITION =
   /(?:\b(?:on|over|(?:change|modulates?) to|(?:key|bars?) of)|^\(?hold|(?:key|intro|outro|solo) ?[:–-]) +$/i;
 const MAX_PREPOSITION_LENGTH = 16;
@@ -122,6 +125,7 @@ export function mayHaveCapitalizedChord(text: string): boolean {
 /** Returns the chords in a comment: a progression (`Solo: Am F C`) or a cue (`End on G`). */
 export function findCommentChords(comment: string): Token[] {
   if (!mayHaveCapitalizedChord(comment) || FIXED_PITCH_SUBJECT.test(comment)) return [];
+  if (ARRANGEMENT.test(comment)) return [];
 
   const runs: Token[][] = [[]];
   for (const token of tokenizeChords(comment)) {

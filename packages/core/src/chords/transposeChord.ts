@@ -1,4 +1,4 @@
-import { isSolfegeName, parseNoteName, splitChordInNotation } from './chord';
+import { getExplicitSuffix, isSolfegeName, parseNoteName, splitChordInNotation } from './chord';
 import { getKeySignature, getTonic, type Key } from './key';
 import { formatNote, getPitchClass, type Notation, type Note, simplifyNote } from './note';
 
@@ -31,7 +31,7 @@ function formatNoteLike(note: Note, modelName: string, notation: Notation): stri
   const letterNotation = notation === 'german' ? 'german' : 'letter';
   const name = formatNote(note, isSolfege ? 'solfege' : letterNotation);
   if (modelName === modelName.toLowerCase()) return name.toLowerCase();
-  const isUppercase = isSolfege && /^.[A-ZÉ]/.test(modelName);
+  const isUppercase = isSolfege && /^.[A-ZÁÉÓ]/.test(modelName);
   return isUppercase ? name.toUpperCase().replace('B', 'b') : name;
 }
 
@@ -47,7 +47,8 @@ export function formatNashvilleNumber(
   const formatDegree = (noteName: string): string =>
     DEGREE_BY_SEMITONES[getPitchClass(parseNoteName(noteName, notation) - getTonic(key))] ?? '';
   const { opening, root, slash, bass, closing } = spelling;
+  const explicitSuffix = getExplicitSuffix(spelling, notation);
   // Without parentheses, G7 in C would read as fifty-seven.
-  const suffix = /^\d/.test(spelling.suffix) ? `(${spelling.suffix})` : spelling.suffix;
+  const suffix = /^\d/.test(explicitSuffix) ? `(${explicitSuffix})` : explicitSuffix;
   return opening + formatDegree(root) + suffix + slash + (bass && formatDegree(bass)) + closing;
 }
