@@ -90,9 +90,8 @@ test('a removed member keeps only the songs that they added', async ({
   await tapButton(page, 'Remove');
 
   await expect(memberPage.getByText(/no longer in “Tuesday Trio”/)).toBeVisible();
-  await expect(getButton(memberPage, /^(River Road|Shenandoah)/)).toHaveAccessibleName(
-    'Shenandoah',
-  );
+  await expect(getButton(memberPage, /^Shenandoah$/)).toBeVisible();
+  await expect(getButton(memberPage, /band song$/)).toHaveCount(0);
 });
 
 test('a member takes over the band when the leader deletes their account', async ({
