@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
@@ -5,7 +6,7 @@ import { type PropsWithChildren, type ReactNode, useEffect, useMemo } from 'reac
 
 import { useColors, useScheme } from '@/theme';
 
-/** Applies the theme to what the app does not draw: navigators, status bar and window. */
+/** Applies the theme to what the app does not draw: navigators, system bars and window. */
 export function SystemTheme({ children }: PropsWithChildren): ReactNode {
   const isDark = useScheme() === 'dark';
   const { background } = useColors();
@@ -25,6 +26,7 @@ export function SystemTheme({ children }: PropsWithChildren): ReactNode {
   return (
     <NavigationThemeProvider value={navigationTheme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
+      <NavigationBar style={isDark ? 'light' : 'dark'} />
       {children}
     </NavigationThemeProvider>
   );

@@ -4,6 +4,8 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { useWidthClass } from '@/theme';
 
+import { STACK_OPTIONS } from './stackOptions';
+
 /** The stack of one tab. Its screens get no inset on the edge that the tab bar or sidebar covers. */
 export function TabStack(): ReactNode {
   const windowInsets = useSafeAreaInsets();
@@ -14,7 +16,7 @@ export function TabStack(): ReactNode {
   );
   return (
     <SafeAreaInsetsContext value={insets}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={STACK_OPTIONS} />
     </SafeAreaInsetsContext>
   );
 }
