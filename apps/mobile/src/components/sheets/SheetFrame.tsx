@@ -9,6 +9,7 @@ import { createStyles, radius, size, spacing } from '@/theme';
 
 import { Text } from '../Text';
 import { useBackButton } from '../useBackButton';
+import { useIsHeightConstrained } from '../useIsHeightConstrained';
 import type { SheetProps } from './sheetStore';
 import { useSheetMotion } from './useSheetMotion';
 
@@ -34,6 +35,8 @@ export function SheetFrame({
   const { scrimStyle, panelStyle, dismissGesture } = useSheetMotion(isOpen, onClose, onExited);
   useBackButton(isTopmost, onClose);
 
+  // The header and the footer would leave the focused input no height.
+  const barStyle = useIsHeightConstrained() && styles.hidden;
   const panelInsets = {
     marginTop: insets.top + spacing.lg,
     paddingBottom: Math.max(insets.bottom + spacing.xxs, spacing.md),
@@ -62,7 +65,7 @@ export function SheetFrame({
           <GestureDetector gesture={dismissGesture}>
             <View collapsable={false}>
               <View style={styles.handle} />
-              <View style={styles.header}>
+              <View style={[styles.header, barStyle]}>
                 <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
                   {title}
                 </Text>
@@ -85,7 +88,7 @@ export function SheetFrame({
               {children}
             </ScrollView>
           )}
-          {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+          {footer !== undefined && <View style={[styles.footer, barStyle]}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
     </View>
@@ -106,6 +109,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   fill: { flex: 1 },
+  hidden: { display: 'none' },
   handle: {
     width: 36,
     height: 5,

@@ -1,7 +1,7 @@
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import type { ReactNode } from 'react';
-import { Keyboard, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, View } from 'react-native';
 import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,7 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { InlineError } from '@/components/InlineError';
 import { Text } from '@/components/Text';
+import { useIsHeightConstrained } from '@/components/useIsHeightConstrained';
 import { createStyles, radius, size, spacing } from '@/theme';
 
 interface ChordBarProps {
@@ -19,9 +20,6 @@ interface ChordBarProps {
   onPressGrid: () => void;
   onHeightChange: (height: number) => void;
 }
-
-/** In a shorter window, the keyboard leaves no space for both the message and the caret. */
-const MIN_WINDOW_HEIGHT_FOR_MESSAGE = 500;
 
 /** The body's message and the insert buttons, which stay above the keyboard. */
 export function ChordBar({
@@ -33,8 +31,7 @@ export function ChordBar({
 }: ChordBarProps): ReactNode {
   const styles = useStyles();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const { height } = useWindowDimensions();
-  const hasMessageSpace = !isKeyboardVisible || height >= MIN_WINDOW_HEIGHT_FOR_MESSAGE;
+  const hasMessageSpace = !useIsHeightConstrained();
   return (
     <KeyboardStickyView
       // The keyboard covers the bar's padding for the home indicator.

@@ -42,8 +42,6 @@ export const useChartInputStyles = createStyles((colors) => ({
     fontFamily: fontFamily.mono,
     fontSize: CHART_FONT_SIZE,
     lineHeight: 22,
-    // Geist Mono's coding ligatures would join the dashes and bars of tablature and grids.
-    fontVariant: ['no-common-ligatures', 'no-contextual'],
     verticalAlign: 'top',
     color: colors.textPrimary,
   },
