@@ -35,7 +35,7 @@ function BeatDot({
   return (
     <View style={styles.cell}>
       <View style={styles.dot}>
-        <Animated.View style={[styles.light, lightStyle]} />
+        <Animated.View testID="beat-light" style={[styles.light, lightStyle]} />
       </View>
     </View>
   );

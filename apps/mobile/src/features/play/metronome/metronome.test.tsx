@@ -75,6 +75,18 @@ describe('click mode', () => {
     expect(device.services.loopPlayer.playingTracks.size).toBe(0);
   });
 
+  it('keeps counting beats while the system pauses the sound', async () => {
+    const { device } = await openPlayMode([SONGS.riverRoad]);
+    const pausedLoop = { getPositionMs: () => 100, stopLoop: jest.fn() };
+    device.services.loopPlayer.startLoop.mockResolvedValue(pausedLoop);
+    await tapPage('center');
+    await pressButton('Start metronome, 120 bpm');
+    await advanceTime(1400);
+
+    const lights = screen.getAllByTestId('beat-light', { includeHiddenElements: true });
+    expect(lights.map((light) => getAnimatedStyle(light).opacity)).toEqual([0, 0, 1, 0]);
+  });
+
   it('flashes if the sound cannot be played', async () => {
     const { device } = await openPlayMode([SONGS.riverRoad]);
     device.services.loopPlayer.startLoop.mockRejectedValue(new Error('No space left on device'));

@@ -87,9 +87,12 @@ async function playClicks(
   const loop = await loopPlayer.startLoop(createClickTrack(meter));
   if (signal.aborted) return loop.stopLoop();
 
+  let previousPositionMs = 0;
   const timer = setInterval(() => {
     const positionMs = loop.getPositionMs();
-    if (positionMs > 0) startClock(elapsedMs, positionMs);
+    // A call or unplugged headphones pause the player. The clock then runs on without it.
+    if (positionMs !== previousPositionMs) startClock(elapsedMs, positionMs);
+    previousPositionMs = positionMs;
   }, AUDIO_SYNC_INTERVAL_MS);
   signal.addEventListener('abort', () => {
     clearInterval(timer);
