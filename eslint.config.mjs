@@ -29,6 +29,33 @@ const PLATFORM_IMPORTS = {
   message: 'packages/core has no React, I/O or Node APIs; pass them in as parameters.',
 };
 
+const BROWSER_FILES = ['**/*.web.{ts,tsx}', 'apps/mobile/src/services/pdf/pdfEngine.ts'];
+/** The browser and Node globals that React Native or Expo also defines, and that the app may use. */
+const PHONE_GLOBALS = new Set([
+  'AbortController',
+  'Event',
+  'TextEncoder',
+  'URL',
+  'URLSearchParams',
+  'WebSocket',
+  'cancelAnimationFrame',
+  'cancelIdleCallback',
+  'clearInterval',
+  'clearTimeout',
+  'console',
+  'performance',
+  'process',
+  'queueMicrotask',
+  'requestAnimationFrame',
+  'requestIdleCallback',
+  'require',
+  'setInterval',
+  'setTimeout',
+]);
+const MISSING_GLOBALS = Object.keys({ ...globals.browser, ...globals.node })
+  .filter((name) => !PHONE_GLOBALS.has(name))
+  .map((name) => ({ name, message: 'Add it to PHONE_GLOBALS only if React Native defines it.' }));
+
 function restrictImports(files, patterns) {
   return {
     files,
@@ -61,6 +88,11 @@ export default defineConfig(
         'error',
         { property: 'toSorted', message: 'Hermes lacks toSorted; sort a copy.' },
         { object: 'Uint8Array', property: 'fromBase64', message: 'Hermes lacks fromBase64.' },
+        {
+          object: 'Intl',
+          allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+          message: 'Hermes has no other Intl constructor.',
+        },
       ],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
@@ -80,6 +112,11 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   { files: ['apps/mobile/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ['apps/mobile/{app,src}/**'],
+    ignores: [...TEST_FILES, ...BROWSER_FILES],
+    rules: { 'no-restricted-globals': ['error', ...MISSING_GLOBALS] },
+  },
   restrictImports(
     ['apps/mobile/{app,share,src}/**', 'apps/mobile/index*.tsx'],
     [TOOLING_IMPORTS, ROUTE_IMPORTS, ICON_BARREL_IMPORT],
