@@ -32,7 +32,9 @@ const CHECKS: Record<string, Check> = {
   'ChordPro is written back unchanged': (text) =>
     formatChordPro(parseChordPro(text)) === text.replace(/\r\n?|[\u2028\f]/g, '\n'),
   'Import keeps every lyric line': (text) => {
-    const importedLetters = getLetters(formatChordPro(parseChordsOverLyrics(text)));
+    const body = formatChordPro(parseChordsOverLyrics(text));
+    // A source line that has its chords to the right matches only with the chords included.
+    const importedLetters = `${getLetters(body)} ${getLetters(body.replaceAll('[', ''))}`;
     const lyricLines = text.split(/[\r\n\u2028]/).filter((line) => isProse(line));
     return lyricLines.every((line) => importedLetters.includes(getLetters(line)));
   },

@@ -118,7 +118,12 @@ function isAmbiguous(tokens: Token[], text: string): boolean {
   if (/^Hm[,.!…]/.test(text)) return symbols.every((symbol) => symbol.startsWith('Hm'));
   if (!symbols.every(mayBeWord)) return false;
   if (!symbols.some(isWordLikeChord)) return /^A [a-z]{3}/.test(text.trim());
-  const distinctCount = new Set(symbols.map((symbol) => symbol.toLowerCase())).size;
+  const distinctCount = new Set(
+    symbols
+      .join()
+      .toLowerCase()
+      .match(/\p{L}+/gu),
+  ).size;
   return distinctCount < 2 || !text.trim().includes('   ');
 }
 

@@ -5,7 +5,7 @@ import { findCommentChords, isWordLikeChord } from '../chords/tokens';
 import { type ChordRow, parseChordRow, tokenizeChordRow } from './chordRow';
 import { collectChords } from './chordSymbols';
 import { createDirective } from './directives';
-import { parseHeaderField, parseServiceLine } from './headerFields';
+import { isKeyOrCapo, parseHeaderField, parseServiceLine } from './headerFields';
 import { removeMarkup } from './markup';
 import type { ChartLine } from './model';
 import { parseSectionLabel } from './sectionLabel';
@@ -51,6 +51,7 @@ export function classifyLines(text: string, overrides: LineOverrides = {}): Clas
       : { kind: line.type, text: line.text, chartLines: [line] },
   );
   return convertTrailingChords(convertHeaderFields(extendTabStaves(resolveAmbiguousRows(lines))))
+    .map(revealNumberLyric)
     .map(convertPlayingInstruction)
     .map((line, index) => applyOverride(line, overrides[index]));
 }
@@ -89,7 +90,7 @@ function convertHeaderFields(lines: ClassifiedLine[]): ClassifiedLine[] {
   return lines.map((line, index) => {
     if (!isBeforeLyrics || line.chartLines) return line;
     const chartLines = parseHeaderField(line.text);
-    if (chartLines?.every(({ name }) => isInHeader || name === 'key' || name === 'capo')) {
+    if (chartLines && (isInHeader || chartLines.every(isKeyOrCapo))) {
       return { kind: 'directive', text: line.text, chartLines };
     }
     const hasChords = listLineChords(line).length > 0;
@@ -116,6 +117,17 @@ function convertTrailingChords(lines: ClassifiedLine[]): ClassifiedLine[] {
     const match = matches[index];
     return match ? { kind: 'lyric', text: match.inlineText } : line;
   });
+}
+
+/** Below a chord line, `#1 in my heart` is a lyric and not a ChordPro comment. */
+function revealNumberLyric(
+  line: ClassifiedLine,
+  index: number,
+  lines: ClassifiedLine[],
+): ClassifiedLine {
+  return lines[index - 1]?.row && /^#\d/.test(line.text)
+    ? { kind: 'lyric', text: line.text }
+    : line;
 }
 
 /** Makes prose that names chords, such as `End on Em`, a comment, so that they transpose. */
@@ -155,25 +167,25 @@ function resolveAmbiguousRows(lines: ClassifiedLine[]): ClassifiedLine[] {
     return distinctCounts[style] > 1 && counts[style] / symbols.length >= MIN_STYLE_RATIO;
   };
 
-  return lines.map((line) => {
+  return lines.map((line, index) => {
     if (!line.row?.isAmbiguous) return line;
     const lineSymbols = listLineChords(line);
+    const words = lineSymbols.filter(isWordLikeChord);
+    // A lyric is expected below a chord line, so there `Mi sol` must fit the song's style entirely.
+    const hasSongStyle = lines[index - 1]?.row ? words.every(isSongChord) : words.some(isSongChord);
     // `FA FA DO` repeats a syllable as `La la la` does, but has only the song's other chords.
     const isChordRow = isVocalise(line)
       ? new Set(lineSymbols.map((symbol) => symbol.toLowerCase())).size > 1 &&
         lineSymbols.every((symbol) => distinctSymbols.has(symbol))
-      : lineSymbols.filter(isWordLikeChord).some(isSongChord);
+      : hasSongStyle;
     return isChordRow ? line : { kind: 'lyric', text: line.text };
   });
 }
 
-function getChordStyle(symbol: string): 'lowercase' | 'syllable' | 'letter' {
+function getChordStyle(symbol: string): 'lowercase' | 'solfege' | 'suffixed' | 'letter' {
   if (symbol === symbol.toLowerCase()) return 'lowercase';
-  return /^(?:d[oó]|r[eé]|mi|f[aá](?!dd|ug)|sol|l[aá]|si|[a-h][#b]?(?:mi(?!n)|[ie]?s(?!us)|o))/i.test(
-    symbol,
-  )
-    ? 'syllable'
-    : 'letter';
+  if (/^(?:d[oó]|r[eé]|mi|f[aá](?!dd|ug)|sol|l[aá]|si)/i.test(symbol)) return 'solfege';
+  return /^[a-h][#b]?(?:mi(?!n)|[ie]?s(?!us)|o)/i.test(symbol) ? 'suffixed' : 'letter';
 }
 
 /** Adds to each staff its empty strings, and the chord names above it, which must stay aligned. */

@@ -7,7 +7,7 @@ import {
   type Notation,
   transposeKey,
 } from '../chords';
-import { parseChordPro, splitInlineDirectives } from './chordPro';
+import { parseChordPro } from './chordPro';
 import { createDirective } from './directives';
 import { countHeaderLines, detectSoundingKey, getSourceCapo } from './metadata';
 import type { Chart, ReadingLine } from './model';
@@ -54,8 +54,7 @@ export function displaySong(
   preference: Partial<ReaderPreference> | null = null,
   keyOverride: Key | null = null,
 ): DisplayedSong {
-  const { lines, notation } = parseChordPro(song.body, song.notation);
-  const source = { lines: lines.flatMap(splitInlineDirectives), notation };
+  const source = parseChordPro(song.body, song.notation);
   const sourceCapo = getSourceCapo(source);
   const capo = preference?.capo ?? sourceCapo;
   const originalKey = song.originalKey ?? detectSoundingKey(source);

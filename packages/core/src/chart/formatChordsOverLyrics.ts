@@ -57,6 +57,7 @@ function canStack(segments: Segment[], lines: ChartLine[], index: number): boole
   let nextIndex = index + 1;
   while (lines[nextIndex]?.type === 'blank') nextIndex += 1;
   const nextLine = lines[nextIndex];
+  if (nextLine?.type === 'hidden') return !/^#\d/.test(nextLine.text);
   return nextLine?.type !== 'lyric' || collectChords([nextLine]).length > 0;
 }
 

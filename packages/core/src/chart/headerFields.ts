@@ -54,6 +54,17 @@ export function parseHeaderField(line: string): DirectiveLine[] | null {
   return fields.every((field) => field !== null) ? fields.flat() : parseField(text);
 }
 
+export function isKeyOrCapo({ name }: DirectiveLine): boolean {
+  return name === 'key' || name === 'capo';
+}
+
+/** Converts `{subtitle: Capo 2}` or `{subtitle: Key of G}`, which would otherwise be the artist. */
+export function convertSubtitle(line: ChartLine): ChartLine | ChartLine[] {
+  if (line.type !== 'directive' || line.name !== 'subtitle') return line;
+  const fields = parseHeaderField(line.value);
+  return fields?.every(isKeyOrCapo) ? fields : line;
+}
+
 function parseField(text: string): DirectiveLine[] | null {
   const field = parseNamedField(text);
   return field ? [field] : parseCapoLine(text);

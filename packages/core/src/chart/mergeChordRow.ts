@@ -33,7 +33,8 @@ export function mergeChordRow(tokens: Token[], lyricLine: string): Segment[] {
   const characters = splitColumns(lyricLine.trimEnd());
   const sliceLyric = (start: number, end?: number): string => characters.slice(start, end).join('');
 
-  const leadingLyric = sliceLyric(0, tokens[0]?.start);
+  // In ChordPro, a line that starts with `#` would read as a comment.
+  const leadingLyric = sliceLyric(0, tokens[0]?.start).replace(/^#/, ' #');
   const segments = leadingLyric.trim() ? [createTextSegment(leadingLyric)] : [];
   tokens.forEach((token, index) => {
     const previousSegment = segments.at(-1);

@@ -114,6 +114,7 @@ describe('key and capo', () => {
     'Capotraste na 2ª casa',
     'Kapodaster 2. Bund',
     'Capotasto 2',
+    '{subtitle: Capo 2}',
     'Tuning: E A D G B EKey: ACapo: 2nd fret',
     'Intro: G C\nKey: A\nCapo 2',
   ])('reads %j as G shapes that sound in A', (header) => {

@@ -7,7 +7,7 @@ import { formatChordProLine, splitInlineDirectives } from './chordPro';
 import type { LineOverrides } from './classifyLines';
 import { getDirectiveValues, isDirective, parseDirective } from './directives';
 import { getTransposePreference } from './displaySong';
-import { convertBracedNote } from './headerFields';
+import { convertBracedNote, convertSubtitle } from './headerFields';
 import {
   countHeaderLines,
   detectSoundingKey,
@@ -89,7 +89,7 @@ export function parseSong(text: string, options: ParseSongOptions = {}): ParsedS
   assertBodySize(text);
   const { lines, notation } = parseChordsOverLyrics(text, { overrides: options.overrides });
   const chart = hoistKeyDirective({
-    lines: mergeBracketRows(lines.flatMap(splitInlineDirectives)),
+    lines: mergeBracketRows(lines.flatMap(splitInlineDirectives).flatMap(convertSubtitle)),
     notation,
   });
   if (!CHORDPRO_HEADER.test(text)) chart.lines = chart.lines.map(convertBracedNote);

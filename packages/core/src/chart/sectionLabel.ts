@@ -16,7 +16,7 @@ const KEYWORDS_BY_KIND: [SectionKind, string][] = [
       'zwischenspiel|mezihra|strumentale|проигрыш',
   ],
   ['outro', 'outro|ending|coda|finale?|schluss|dohra'],
-  ['other', 'tag|hook|breakdown|post[- ]?chorus|pre[- ]?verse|part|section'],
+  ['other', 'tag|hook|breakdown|post[- ]?chorus|pre[- ]?verse|part|section|chords used'],
 ];
 const KIND_PATTERNS = KEYWORDS_BY_KIND.map(([kind, keywords]) => ({
   kind,

@@ -36,7 +36,10 @@ export function readDuration(text: string): number | null {
 
 /** Reduces `text` to one line of at most `maxLength` code units; null if nothing is left. */
 export function readName(text: string, maxLength: number): string | null {
-  const name = removeMarkup(text).replace(/\s+/g, ' ').trim().slice(0, maxLength);
+  const name = removeMarkup(text)
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .slice(0, maxLength);
   return name.replace(/[\ud800-\udbff]$/, '').trimEnd() || null;
 }
 

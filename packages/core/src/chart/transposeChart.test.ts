@@ -70,6 +70,7 @@ describe('transposeChart', () => {
   it.each([
     '{comment: V1 C V2 C B C C}',
     'V1 C C B B C C',
+    '[B Section]',
     '[N.C.] [Xyz] [*A] [6m]',
     '[A cappella] [Part B] [D.C. al Fine]',
     '{comment: A little slower}',

@@ -163,7 +163,8 @@ export function marksMinorByLowercase(chords: ChordSpelling[]): boolean {
 }
 
 export function getChordQuality(suffix: string): ChordQuality {
-  if (suffix === '') return 'major';
+  if (suffix === '' || suffix === '7') return 'major';
+  if (suffix === 'm' || suffix === 'm7') return 'minor';
   if (/^ ?(?:[Dd]im|DIM|[o0°º˚øØ]|(?:mi?n?|-)7\(?[b♭-]5)/.test(suffix)) return 'diminished';
   return /^ ?(?:m(?!a(?:j|\d))|Min|MIN|-)/.test(suffix) ? 'minor' : 'major';
 }

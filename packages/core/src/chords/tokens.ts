@@ -13,6 +13,8 @@ export interface Token {
 const BAR_OR_WORD =
   /(:?[|‖𝄆𝄇]+(?::|\.(?!\S)|[12][.>]?(?= ))?)|(?:[^\s|‖𝄆𝄇[\]:]|:(?!\|)|(?<=\b[A-H][#b]?m?\d?) (?=(?:add|sus|maj)\d))+/gu;
 const MARK = /^(?:[^\p{L}\p{N}]+|\(?(?:[x×*] ?\d{1,2}|\d{1,2}[x×]?|x)[.,]?\)?)$/iu;
+/** Spares most words the attempt to split them. */
+const PLAIN_WORD = /^[A-Za-z][a-z']+$/;
 /** `D.C.` and `D.S.` are instructions, not pairs of chords. */
 const ABBREVIATION = /^\(?(?:[A-Z]\.){2}|^\(?D\.[CS]\b/;
 const MAX_COMPOUND_LENGTH = 80;
@@ -36,8 +38,9 @@ export function tokenizeChords(text: string): Token[] {
 
 function tokenizeWord(text: string, start: number): Token[] {
   if (splitChord(text)) return [{ kind: 'chord', text, start }];
-  if (MARK.test(text)) return [{ kind: 'mark', text, start }];
   if (isNoChord(text)) return [{ kind: 'noChord', text, start }];
+  if (PLAIN_WORD.test(text)) return [{ kind: 'word', text, start }];
+  if (MARK.test(text)) return [{ kind: 'mark', text, start }];
   return splitCompound(text, start) ?? splitRemark(text, start) ?? [{ kind: 'word', text, start }];
 }
 
@@ -75,7 +78,8 @@ export function isChordLike(text: string): boolean {
   return /^[A-H](?:[a-z]{0,4}[#\d/]|[b-dgj-m]?$)/.test(text);
 }
 
-const ARTICLE_PHRASE = /^A (?!minor|major|riff|bass|chord|lick|run|shape|barr?e?\b)\p{L}/iu;
+const LETTER_PHRASE =
+  /^[A-H] (?:section|part)\b|^A (?!minor|major|riff|bass|chord|lick|run|shape|barr?e?\b)\p{L}/iu;
 
 /**
  * Returns the chords in the content of a bracket: `G`, `C-G`, `| Bb /// | F |`, `E riff`.
@@ -92,7 +96,7 @@ export function findBracketChords(content: string): Token[] {
   const unambiguousChords = chords.filter((token) => !isWordLikeChord(token.text));
   if (unambiguousChords.length > 1) return unambiguousChords;
   return unambiguousChords.filter(
-    (token) => token.text.length > 1 || (token === tokens[0] && !ARTICLE_PHRASE.test(symbol)),
+    (token) => token.text.length > 1 || (token === tokens[0] && !LETTER_PHRASE.test(symbol)),
   );
 }
 
