@@ -5,7 +5,12 @@ import { readFile } from 'node:fs/promises';
 import { basename, resolve } from 'node:path';
 
 import { getSoundingKey } from '@standlight/core';
-import { type ImportBatch, type ImportFile, importFiles } from '@standlight/core/import';
+import {
+  createTitleAssigner,
+  type ImportBatch,
+  type ImportFile,
+  importFiles,
+} from '@standlight/core/import';
 import { openSqlite } from '@standlight/core/import/test/openSqlite';
 import { partition } from 'es-toolkit';
 
@@ -29,7 +34,10 @@ async function readBatches(paths: string[]): Promise<ImportBatch[]> {
 }
 
 function buildReport(batches: ImportBatch[], missingPaths: string[]): object {
-  const songs = batches.flatMap((batch) => batch.songs);
+  const assignTitle = createTitleAssigner();
+  const songs = batches
+    .flatMap((batch) => batch.songs)
+    .map((song) => ({ ...song, title: assignTitle(song) }));
   const songById = new Map(songs.map((song) => [song.id, song]));
   return {
     songs: songs.map(({ title, artist, originalKey, transpose, body, archivedState }) => ({

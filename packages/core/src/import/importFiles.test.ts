@@ -1,5 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 
+import { MAX_ATTACHMENT_BYTES } from '../library/limits';
 import { importFiles, type ImportProgress } from './importFiles';
 import type { ImportFile } from './importResult';
 import { CHART, createLargeBackup, createZip, PDF_CONTENT } from './test/backups';
@@ -15,6 +16,11 @@ async function readBatch(file: ImportFile) {
 }
 
 describe('chart files', () => {
+  it('decodes HTML entities before measuring columns', async () => {
+    const { songs } = await readFiles({ 'a.txt': 'G&nbsp;&nbsp;&nbsp;C\nI&#39;m home' });
+    expect(songs[0]?.body).toBe("[G]I'm [C]home");
+  });
+
   it.each([
     ['UTF-8', Buffer.from(ACCENTED_BODY)],
     ['UTF-8 with a byte order mark', Buffer.from(`\ufeff${ACCENTED_BODY}`)],
@@ -170,5 +176,16 @@ describe('progress', () => {
       { signal, onProgress },
     );
     expect(result).toMatchObject({ state: 'stopped', titles: ['River Road 1', 'River Road 2'] });
+  });
+});
+
+describe('a PDF over the attachment limit', () => {
+  it('becomes a song without the file', async () => {
+    const pdf = Buffer.concat([Buffer.from(PDF_CONTENT)], MAX_ATTACHMENT_BYTES + 1);
+    expect(await readFiles({ 'Hymnal.pdf': pdf })).toMatchObject({
+      titles: ['Hymnal'],
+      attachments: [],
+      errors: [expect.stringContaining('The song was imported without it.')],
+    });
   });
 });

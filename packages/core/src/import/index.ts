@@ -5,4 +5,4 @@ export { getFileTitle } from './fileNames';
 export * from './importFiles';
 export type * from './importResult';
 export type { LibrarySong } from './songIndex';
-export { UniqueTitles } from './uniqueTitles';
+export { createTitleAssigner } from './uniqueTitles';

@@ -1,7 +1,15 @@
 import { format, isValid, parseISO } from 'date-fns';
 import { dropWhile, uniq } from 'es-toolkit';
 
-import { createDirective, getTransposePreference, parseSong } from '../chart';
+import {
+  createDirective,
+  getSourceCapo,
+  getTransposePreference,
+  parseChordPro,
+  type ParsedSong,
+  parseSong,
+} from '../chart';
+import { resolveWrittenKey } from '../chart/metadata';
 import { countUtf8Bytes } from '../chart/parseSongs';
 import {
   readDuration,
@@ -11,7 +19,7 @@ import {
   readTimeSignature,
 } from '../chart/songFields';
 import { splitLines } from '../chart/sourceLines';
-import type { Key } from '../chords';
+import { type Key, transposeKey } from '../chords';
 import * as limits from '../library/limits';
 import { normalizeSearchText } from '../library/searchText';
 import type { ImportedEntry, ImportedSetlist, ImportedSong, ImportFailure } from './importResult';
@@ -50,7 +58,8 @@ export function createImportedSong(record: SongRecord): ImportedSong {
   const { chartText = '', hasSoundingChords, transposedKey, tags = [], folderNames = [] } = record;
   const title = readName(record.title, limits.MAX_TITLE_LENGTH) ?? undefined;
   const song = parseSong(chartText, { title, fallbackTitle: 'Untitled', hasSoundingChords });
-  const originalKey = record.key ?? song.originalKey ?? transposedKey ?? null;
+  const recordKey = record.key && resolveSoundingKey(song, record.key);
+  const originalKey = recordKey ?? song.originalKey ?? transposedKey ?? null;
   const folders = uniq(folderNames).flatMap((name) => readName(name, limits.MAX_NAME_LENGTH) ?? []);
   const { transpose } =
     originalKey && transposedKey
@@ -69,6 +78,13 @@ export function createImportedSong(record: SongRecord): ImportedSong {
     tags: readTags([...tags, ...song.tags, ...folders.slice(1)]),
     folderPath: folders.slice(0, 1),
   };
+}
+
+/** Reads a record's `key` as a `{key}` in the chart would be: under a capo it can name the shapes. */
+function resolveSoundingKey({ body, notation }: ParsedSong, key: Key): Key {
+  if (!/capo/i.test(body)) return key;
+  const chart = parseChordPro(body, notation);
+  return transposeKey(resolveWrittenKey(chart, key), getSourceCapo(chart));
 }
 
 /** Removes the plain lines at the top of `chartText` that repeat the record's title and artist. */

@@ -1,5 +1,6 @@
 import { readName } from '../chart/songFields';
 import { MAX_TITLE_LENGTH } from '../library/limits';
+import type { ImportedSong } from './importResult';
 
 export function removeDuplicateSuffix(title: string): string {
   return title.replace(/ \(\d{1,3}\)$/, '');
@@ -35,4 +36,15 @@ export class UniqueTitles {
     this.usedTitles.add(normalizeTitle(uniqueTitle));
     return uniqueTitle;
   }
+}
+
+/** Creates a function that gives each song of one import, in order, its title in the library. */
+export function createTitleAssigner(libraryTitles: string[] = []): (song: ImportedSong) => string {
+  const priorTitles = new UniqueTitles(libraryTitles);
+  const titles = new UniqueTitles(libraryTitles);
+  return ({ title, archivedState }) => {
+    const uniqueTitle = titles.reserveTitle(title);
+    // Songs that shared a title in an exported library share it again after a restore.
+    return archivedState && !priorTitles.hasTitle(title) ? title : uniqueTitle;
+  };
 }

@@ -1,9 +1,9 @@
 import {
   type BatchAttachment,
   type BatchSong,
+  createTitleAssigner,
   type ImportBatch,
   type ImportCounts,
-  UniqueTitles,
 } from '@standlight/core/import';
 
 import type { Database, Transaction } from '@/db/database';
@@ -37,15 +37,13 @@ function getFolderKey(parentId: string | null, name: string): string {
 /** Stores the batches of one import, each in one transaction with its record for Undo. */
 export class BatchWriter {
   private readonly context: WriterContext;
-  private readonly priorTitles: UniqueTitles;
-  private readonly titles: UniqueTitles;
+  private readonly assignTitle: (song: BatchSong) => string;
   private readonly folderIdByKey = new Map<string, string>();
   private readonly counts: ImportCounts = { songs: 0, setlists: 0, attachments: 0 };
 
   constructor(context: WriterContext, libraryTitles: string[]) {
     this.context = context;
-    this.priorTitles = new UniqueTitles(libraryTitles);
-    this.titles = new UniqueTitles(libraryTitles);
+    this.assignTitle = createTitleAssigner(libraryTitles);
   }
 
   /** Makes imported folders merge with the stored ones of the same name. */
@@ -113,12 +111,6 @@ export class BatchWriter {
       });
     }
     return newSongs;
-  }
-
-  /** Songs that shared a title in an exported library share it again after a restore. */
-  private assignTitle({ title, archivedState }: BatchSong): string {
-    const uniqueTitle = this.titles.reserveTitle(title);
-    return archivedState && !this.priorTitles.hasTitle(title) ? title : uniqueTitle;
   }
 
   /** Creates the folders of `path` that do not exist, and returns the id of the innermost. */

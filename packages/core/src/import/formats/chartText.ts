@@ -1,3 +1,5 @@
+import { decodeHTMLStrict } from 'entities';
+
 import { parseSong, type ParseSongOptions, splitSongs } from '../../chart/parseSongs';
 import { getFileTitle } from '../fileNames';
 import { ImportError } from '../importError';
@@ -5,7 +7,8 @@ import type { ImportResult } from '../importResult';
 
 /** Imports ChordPro, OnSong or chords-over-lyrics text, which can have several songs. */
 export function importChartText(fileName: string, text: string): ImportResult {
-  const sections = splitSongs(text);
+  // A chart that was saved from a web page can have its `&nbsp;` and `&#39;`.
+  const sections = splitSongs(decodeHTMLStrict(text));
   if (sections.length === 0) throw new ImportError('This file is empty.');
 
   const options: ParseSongOptions = {

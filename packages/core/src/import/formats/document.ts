@@ -39,11 +39,17 @@ export function describeLostFile(fileName: string, error: unknown): ImportFailur
 }
 
 export function importImage(fileName: string, bytes: Uint8Array): ImportResult {
-  const song = parseChart(fileName, EMPTY_CHART);
-  return {
-    songs: [song],
-    attachments: [createAttachment({ song, kind: 'image', fileName, bytes })],
-  };
+  return importAttachment({ kind: 'image', fileName, bytes });
+}
+
+/** Creates an empty song that is named after `file`, and attaches `file` unless it is too large. */
+function importAttachment(file: Omit<ImportedAttachment, 'song'>): ImportResult {
+  const song = parseChart(file.fileName, EMPTY_CHART);
+  try {
+    return { songs: [song], attachments: [createAttachment({ ...file, song })] };
+  } catch (error) {
+    return { songs: [song], failures: [describeLostFile(file.fileName, error)] };
+  }
 }
 
 /** A scan has no text, and becomes an empty song. A songbook is attached to its first song. */
@@ -52,7 +58,9 @@ export async function importPdf(
   bytes: Uint8Array,
   { readPdfPages }: ImportPlatform,
 ): Promise<ImportResult> {
-  assertFileSize(bytes.length, MAX_ATTACHMENT_BYTES);
+  // The PDF reader copies its input, for which a phone may lack the memory.
+  if (bytes.length > MAX_ATTACHMENT_BYTES)
+    return importAttachment({ kind: 'pdf', fileName, bytes });
   const [error, pages] = await attemptAsync(() => readPdfPages(bytes));
   const reason = pdfErrorSchema.safeParse(error).data?.reason;
   if (reason) throw new ImportError(PDF_MESSAGE_BY_REASON[reason]);

@@ -54,6 +54,10 @@ describe('SongbookPro songs', () => {
     ).toMatchObject({ title: 'a'.repeat(200), tempo: null, capo: null, originalKey: 'G' });
   });
 
+  it('keeps a song that has no content field', async () => {
+    expect(await readSong({ content: undefined })).toMatchObject({ title: 'River Road', body: '' });
+  });
+
   it('keeps the copyright and notes in the chart', async () => {
     const song = await readSong({ Copyright: 'Public domain', NotesText: 'Count in' });
     expect(song?.body).toBe(`{copyright: Public domain}\n{comment: Count in}\n${CHART}`);
@@ -139,6 +143,19 @@ describe('a damaged SongbookPro backup', () => {
     expect(songs.at(-1)?.body).toContain(`Mile ${songs.length}`);
     expect(errors[0]).toContain('damaged or cut short');
   });
+
+  it.each([0, 2])(
+    'loses only a record with a syntax error, at indentation %i',
+    async (indentation) => {
+      const json = JSON.stringify(SONGBOOK_PRO_LIBRARY, null, indentation).replace('how ', 'how "');
+      const backup = await createZip({ 'dataFile.txt': `1.0\r\n${json}` });
+      expect(await readFiles({ 'a.sbpbackup': backup })).toMatchObject({
+        titles: ['River Road', 'Wayfaring Stranger'],
+        setlists: [{ entries: [{ title: 'Wayfaring Stranger' }, { title: 'River Road' }] }],
+        errors: expect.arrayContaining(['Song 2: This entry is damaged and was skipped.']),
+      });
+    },
+  );
 
   it('keeps the files if the song list is unreadable', async () => {
     const backup = await createZip({ 'dataFile.txt': '???', 'pdf/River Road.pdf': PDF_CONTENT });

@@ -13,7 +13,7 @@ import type {
   ImportTask,
 } from '../importResult';
 import { getKeyOverride } from '../keys';
-import { parseJson, PARTIAL_FILE_MESSAGE } from '../parseJson';
+import { PARTIAL_FILE_MESSAGE } from '../parseJson';
 import {
   createImportedSetlist,
   createImportedSong,
@@ -34,6 +34,7 @@ import {
 } from '../recordSchemas';
 import type { ZipMember } from '../zip/zipMember';
 import { createFileFinder, importSongWithFile, type SongResult } from './linkedFile';
+import { parseLibraryJson } from './songbookProJson';
 import { applyKeyNumber, shiftKey } from './songbookProKeys';
 
 const TEXT_SONG_TYPE = 1;
@@ -47,28 +48,30 @@ const embeddedListField = z
   }, z.array(textField))
   .default([]);
 
-const songSchema = z.object({
-  Id: textField,
-  name: textField,
-  subTitle: textField,
-  author: textField,
-  type: numberField,
-  content: z.string().nullable(),
-  key: numberField,
-  KeyShift: numberField,
-  Capo: numberField,
-  TempoInt: textField,
-  timeSig: textField,
-  Duration: numberField,
-  Duration2: numberField,
-  Copyright: textField,
-  NotesText: textField,
-  SectionOrder: textField,
-  Url: textField,
-  Deleted: flagField,
-  _tags: embeddedListField,
-  _folders: embeddedListField,
-});
+const songSchema = z
+  .object({
+    Id: textField,
+    name: textField,
+    subTitle: textField,
+    author: textField,
+    type: numberField,
+    content: z.string().nullish(),
+    key: numberField,
+    KeyShift: numberField,
+    Capo: numberField,
+    TempoInt: textField,
+    timeSig: textField,
+    Duration: numberField,
+    Duration2: numberField,
+    Copyright: textField,
+    NotesText: textField,
+    SectionOrder: textField,
+    Url: textField,
+    Deleted: flagField,
+    _tags: embeddedListField,
+    _folders: embeddedListField,
+  })
+  .refine((row) => row.name !== '' || row.content !== undefined);
 
 const setSchema = z.object({
   details: z.object({ name: textField, date: textField, Deleted: flagField }),
@@ -105,7 +108,7 @@ export async function importSongbookProBackup(
   const text = removeVersionLine(decodeUtf8(bytes));
   if (damageMessage && !text.startsWith('{')) throw new ImportError(damageMessage);
 
-  const { value, isPartial } = parseJson(text);
+  const { value, isPartial } = parseLibraryJson(text);
   await context.yieldToEventLoop();
   const tasks = listSongbookProTasks(value, members, context);
   if (tasks.length === 0) throw new ImportError(damageMessage ?? 'It has no songs or sets.');

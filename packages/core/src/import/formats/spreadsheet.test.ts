@@ -19,6 +19,11 @@ async function readEntries(csv: string) {
 }
 
 describe('a spreadsheet', () => {
+  it('keeps control characters out of a title', async () => {
+    const { titles } = await readFiles({ 'gig.csv': CSV.replace('River Road', 'River Road\0') });
+    expect(titles[0]).toBe('River Road');
+  });
+
   it.each([
     ['commas', CSV],
     ['semicolons', `sep=;\n${CSV.replaceAll(',', ';')}`],
@@ -153,5 +158,12 @@ describe('Setlist Helper', () => {
       songs: [{ id: 'song-1', originalKey: 'Dm' }],
       setlists: [{ entries: [{ songId: 'song-1', keyOverride: 'Em' }] }],
     });
+  });
+});
+
+describe('a catalog chart with a capo', () => {
+  it.each(['G', 'A'])('sounds in A with G shapes, capo 2 and the key %s', async (key) => {
+    const csv = `Title,Key,Chart\nRiver Road,${key},"{capo: 2}\n[G]Row [C]on [D]home"`;
+    expect((await readFiles({ 'songs.csv': csv })).songs).toMatchObject([{ originalKey: 'A' }]);
   });
 });
