@@ -1,9 +1,9 @@
+/** Loaded at the app's start and by the share page. Code with a large dependency has its own entry. */
 export * from './annotations';
 export * from './attachments';
 export * from './bands';
 export * from './chart';
 export * from './chords';
-export * from './editing';
 export * from './follow';
 export * from './layout';
 export * from './library';

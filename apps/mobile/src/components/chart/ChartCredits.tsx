@@ -1,4 +1,4 @@
-import { type Chart, formatCreditLines } from '@standlight/core/reader';
+import { type Chart, formatCreditLines } from '@standlight/core';
 import type { ReactNode } from 'react';
 
 import { spacing } from '@/theme';

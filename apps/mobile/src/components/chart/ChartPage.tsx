@@ -1,4 +1,4 @@
-import type { ChartLayout, LayoutRow } from '@standlight/core/reader';
+import type { ChartLayout, LayoutRow } from '@standlight/core';
 import { memo, type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
 

@@ -1,4 +1,4 @@
-import type { GridRow, LayoutRow, LyricRow, TextRow } from '@standlight/core/reader';
+import type { GridRow, LayoutRow, LyricRow, TextRow } from '@standlight/core';
 import { memo, type ReactNode } from 'react';
 import { type StyleProp, Text, type TextStyle, View } from 'react-native';
 

@@ -1,4 +1,4 @@
-import type { ChartFont, ChartLayout, ChartTextStyle } from '@standlight/core/reader';
+import type { ChartFont, ChartLayout, ChartTextStyle } from '@standlight/core';
 import { Platform, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
 import { COLORS_BY_SCHEME, type ColorScheme, fontFamily } from '@/theme';

@@ -1,4 +1,4 @@
-import { type ChartLayout, layoutChart, type ReadingLine } from '@standlight/core/reader';
+import { type ChartLayout, layoutChart, type ReadingLine } from '@standlight/core';
 import { useMemo } from 'react';
 
 import { useChartFontSize } from './useChartFontSize';

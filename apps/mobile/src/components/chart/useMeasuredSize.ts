@@ -1,4 +1,4 @@
-import type { Size } from '@standlight/core/reader';
+import type { Size } from '@standlight/core';
 import { useCallback, useState } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 

@@ -1,4 +1,4 @@
-import type { SongFormValues } from '@standlight/core';
+import type { SongFormValues } from '@standlight/core/editing';
 import { like, sql } from 'drizzle-orm';
 
 import type { Reader } from '../database';

@@ -1,4 +1,4 @@
-import type { TextSpan } from '@standlight/core';
+import type { TextSpan } from '@standlight/core/editing';
 import { memo, type ReactNode } from 'react';
 import { Text } from 'react-native';
 

@@ -3,7 +3,7 @@ import {
   revertSmartPunctuation,
   splitChordSpans,
   type TextEdit,
-} from '@standlight/core';
+} from '@standlight/core/editing';
 import {
   type ReactNode,
   type Ref,

@@ -4,9 +4,8 @@ import {
   formatKey,
   type Key,
   type Notation,
-  parseChartText,
-  transposeChartToKey,
 } from '@standlight/core';
+import { parseChartText, transposeChartToKey } from '@standlight/core/editing';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import type { StyleProp, ViewStyle } from 'react-native';

@@ -1,4 +1,5 @@
-import { detectSoundingKey, type Notation, NOTATIONS, parseChartText } from '@standlight/core';
+import { detectSoundingKey, type Notation, NOTATIONS } from '@standlight/core';
+import { parseChartText } from '@standlight/core/editing';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 

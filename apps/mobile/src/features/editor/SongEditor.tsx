@@ -1,4 +1,5 @@
-import { detectSoundingKey, parseChartText, suggestChords } from '@standlight/core';
+import { detectSoundingKey } from '@standlight/core';
+import { parseChartText, suggestChords } from '@standlight/core/editing';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';

@@ -1,4 +1,4 @@
-import { appendTapTime, calculateTapTempo } from '@standlight/core';
+import { appendTapTime, calculateTapTempo } from '@standlight/core/editing';
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 

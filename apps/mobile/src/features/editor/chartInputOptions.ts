@@ -1,4 +1,4 @@
-import type { TextSpan } from '@standlight/core';
+import type { TextSpan } from '@standlight/core/editing';
 import type { Ref } from 'react';
 
 import type { TextInputProps } from '@/components/TextInput';

@@ -1,9 +1,5 @@
-import {
-  type ChartFormat,
-  createSongFormValues,
-  EMPTY_SONG_FIELDS,
-  type SongFields,
-} from '@standlight/core';
+import type { ChartFormat } from '@standlight/core';
+import { createSongFormValues, EMPTY_SONG_FIELDS, type SongFields } from '@standlight/core/editing';
 
 import type { Reader, Transaction } from '@/db/database';
 import { defineDeviceValue } from '@/db/repositories/deviceValues';

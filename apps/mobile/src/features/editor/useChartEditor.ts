@@ -1,12 +1,12 @@
+import type { ChartFormat } from '@standlight/core';
 import {
-  type ChartFormat,
   type ChartText,
   convertChartText,
   insertChord,
   insertGrid,
   listUnknownChords,
-} from '@standlight/core';
-import { truncate } from 'es-toolkit/compat';
+} from '@standlight/core/editing';
+import truncate from 'es-toolkit/compat/truncate';
 import { type RefObject, useMemo, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 

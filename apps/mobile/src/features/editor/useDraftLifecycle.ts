@@ -1,4 +1,4 @@
-import type { SongFields, SongFormValues } from '@standlight/core';
+import type { SongFields, SongFormValues } from '@standlight/core/editing';
 import { isEqual } from 'es-toolkit';
 import { router, usePreventRemove } from 'expo-router';
 import { useEffect, useState } from 'react';

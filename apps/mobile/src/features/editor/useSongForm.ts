@@ -4,7 +4,7 @@ import {
   type SongFields,
   songFormSchema,
   type SongFormValues,
-} from '@standlight/core';
+} from '@standlight/core/editing';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import type { SongDraft } from '@/db/repositories/songDrafts';

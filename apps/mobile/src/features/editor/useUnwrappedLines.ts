@@ -1,4 +1,5 @@
-import { type ChartText, measureText } from '@standlight/core';
+import { measureText } from '@standlight/core';
+import type { ChartText } from '@standlight/core/editing';
 import { clamp } from 'es-toolkit';
 import { type ComponentRef, type RefObject, useMemo, useRef, useState } from 'react';
 import { type ScrollView, type ScrollViewProps, useWindowDimensions } from 'react-native';

@@ -1,4 +1,5 @@
-import { buildPastePreview, type PastePreview, SongTooLargeError } from '@standlight/core';
+import { SongTooLargeError } from '@standlight/core';
+import { buildPastePreview, type PastePreview } from '@standlight/core/editing';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';

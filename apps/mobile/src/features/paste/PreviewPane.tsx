@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { PastePreview, PreviewItem } from '@standlight/core';
+import type { PastePreview, PreviewItem } from '@standlight/core/editing';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-import { buildPreviewLines, type PreviewItem } from '@standlight/core';
+import { buildPreviewLines, type PreviewItem } from '@standlight/core/editing';
 import Music from 'lucide-react-native/icons/music';
 import { type ReactNode, useMemo } from 'react';
 import { Pressable, View } from 'react-native';

@@ -1,10 +1,10 @@
+import type { ParsedSong } from '@standlight/core';
 import {
   createSongFormValues,
   EMPTY_SONG_FIELDS,
   type LineCorrection,
   mergePastedSong,
-  type ParsedSong,
-} from '@standlight/core';
+} from '@standlight/core/editing';
 
 import type { Transaction } from '@/db/database';
 import { defineDeviceValue, type DeviceValue } from '@/db/repositories/deviceValues';

@@ -1,4 +1,4 @@
-import { type PreviewItem, toggleLineKind } from '@standlight/core';
+import { type PreviewItem, toggleLineKind } from '@standlight/core/editing';
 import { getStringAsync } from 'expo-clipboard';
 import { useCallback, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';

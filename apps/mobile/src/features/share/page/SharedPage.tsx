@@ -1,5 +1,5 @@
 /** A visitor downloads whatever this directory imports: no database, router, sheets or Skia. */
-import { parseKey } from '@standlight/core/reader';
+import { parseKey } from '@standlight/core';
 import { useQuery } from '@tanstack/react-query';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { type ReactNode, useState } from 'react';

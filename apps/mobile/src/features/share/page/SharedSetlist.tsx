@@ -1,4 +1,4 @@
-import { displaySong, formatKey, formatSongCount } from '@standlight/core/reader';
+import { displaySong, formatKey, formatSongCount } from '@standlight/core';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ListMusic from 'lucide-react-native/icons/list-music';

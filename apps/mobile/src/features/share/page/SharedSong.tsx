@@ -1,4 +1,4 @@
-import { displaySong, formatKey, getSoundingKey, type Key } from '@standlight/core/reader';
+import { displaySong, formatKey, getSoundingKey, type Key } from '@standlight/core';
 import { type ReactNode, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 

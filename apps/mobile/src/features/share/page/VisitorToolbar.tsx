@@ -1,4 +1,4 @@
-import { type DisplayedSong, formatKey, type Key, transposeKey } from '@standlight/core/reader';
+import { type DisplayedSong, formatKey, type Key, transposeKey } from '@standlight/core';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
