@@ -8,7 +8,8 @@ import { defineSongDraft } from '@/db/repositories/songDrafts';
 import { useWrite } from '@/db/useWrite';
 import { getEditorPath } from '@/features/editor/editorPath';
 
-import { createPastedSongs, type PasteTarget, writeEditorDraft } from './pasteDraft';
+import type { PasteTarget } from './pasteDraft';
+import { createPastedSongs, writeEditorDraft } from './pastedSongs';
 
 /**
  * Returns a function that opens one song in the editor, or adds several to the library. An existing

@@ -1,8 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_NAME_LENGTH } from '@standlight/core';
 import { type ReactNode, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { z } from 'zod';
 
 import { Button } from '@/components/Button';
 import { DateField } from '@/components/DateField';
@@ -12,14 +10,14 @@ import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { Sheet } from '@/components/sheets/Sheet';
 import type { SetlistFields } from '@/db/repositories/setlists';
 
-const setlistSchema = z.object({
-  name: z.string().trim().min(1, 'Give the setlist a name.'),
-  date: z.iso
-    .date()
-    // A browser reads a typed "27" as the year 0027.
-    .refine((date) => !date.startsWith('0'), 'Type the year with four digits.')
-    .nullable(),
-});
+const NAME_MESSAGE = 'Give the setlist a name.';
+
+// No zod schema: the Library imports this sheet, and would load zod at the app's start.
+const NAME_RULES = { pattern: { value: /\S/, message: NAME_MESSAGE }, required: NAME_MESSAGE };
+const DATE_RULES = {
+  // A browser reads a typed "27" as the year 0027.
+  pattern: { value: /^[1-9]\d{3}-/, message: 'Type the year with four digits.' },
+};
 
 interface SetlistFormSheetProps {
   /** Without it, the form describes a new setlist. */
@@ -30,11 +28,10 @@ interface SetlistFormSheetProps {
 export function SetlistFormSheet({ setlist, onResult }: SetlistFormSheetProps): ReactNode {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(setlistSchema),
     defaultValues: { name: setlist?.name ?? '', date: setlist?.date ?? null },
   });
   const { isDirty, errors } = formState;
-  const submitForm = handleSubmit((fields) => onResult(fields));
+  const submitForm = handleSubmit(({ name, date }) => onResult({ name: name.trim(), date }));
 
   return (
     <>
@@ -48,6 +45,7 @@ export function SetlistFormSheet({ setlist, onResult }: SetlistFormSheetProps): 
         <FormField
           control={control}
           name="name"
+          rules={NAME_RULES}
           label="Name"
           placeholder="Gig, service or rehearsal"
           maxLength={MAX_NAME_LENGTH}
@@ -58,6 +56,7 @@ export function SetlistFormSheet({ setlist, onResult }: SetlistFormSheetProps): 
         <Controller
           control={control}
           name="date"
+          rules={DATE_RULES}
           render={({ field }) => (
             <DateField label="Date" value={field.value} onChange={field.onChange} />
           )}
