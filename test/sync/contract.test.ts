@@ -6,22 +6,14 @@ import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished }
 import type { Schemas } from '@/api/types';
 
 import { buildChange } from '../server/seedLibrary';
-import {
-  type ContractServer,
-  type ContractUser,
-  startMemoryContractServer,
-  startRealContractServer,
-} from './contractServers';
+import { CONTRACT_SERVERS, type ContractServer, type ContractUser } from './contractServers';
 
 type Change = Schemas['Change'];
 
 const CREATION_TIME = 1000;
 const SOCKET_TIMEOUT = { timeout: 30_000 };
 
-describe.each([
-  ['the in-memory server', startMemoryContractServer],
-  ['the real server', startRealContractServer],
-])('%s', (_name, startServer) => {
+describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
   let server: ContractServer;
   let user: ContractUser;
   let songId: string;

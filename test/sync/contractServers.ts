@@ -8,6 +8,7 @@ import type { SocketConstructor } from '@/services/networkTypes';
 import { RealtimeClient } from '@/sync/realtimeClient';
 
 import { createFakeSession } from '../../apps/mobile/dev/fakeAuth';
+import { createFixedCredentials } from '../../apps/mobile/test/fixedCredentials';
 import { createMemoryNetwork } from '../../apps/mobile/test/memoryServer/memoryNetwork';
 import { MemoryServer } from '../../apps/mobile/test/memoryServer/memoryServer';
 import { createSessionClient } from '../server/apiClient';
@@ -29,14 +30,11 @@ export interface ContractServer {
 }
 
 function createRealtimeClient(apiUrl: string, session: Session, WebSocket: SocketConstructor) {
-  const credentials = {
-    getAccessToken: () => session.accessToken,
-    refreshAccessToken: async () => session.accessToken,
-  };
+  const credentials = createFixedCredentials(session.accessToken);
   return new RealtimeClient({ apiUrl, credentials, WebSocket });
 }
 
-export async function startRealContractServer(): Promise<ContractServer> {
+async function startRealContractServer(): Promise<ContractServer> {
   const server = await startRealServer();
   return {
     createUser: async () => {
@@ -53,7 +51,7 @@ export async function startRealContractServer(): Promise<ContractServer> {
   };
 }
 
-export async function startMemoryContractServer(): Promise<ContractServer> {
+async function startMemoryContractServer(): Promise<ContractServer> {
   const server = new MemoryServer();
   const { http, network } = createMemoryNetwork(server, true);
   return {
@@ -77,3 +75,8 @@ export async function startMemoryContractServer(): Promise<ContractServer> {
     },
   };
 }
+
+export const CONTRACT_SERVERS = [
+  ['the in-memory server', startMemoryContractServer],
+  ['the real server', startRealContractServer],
+] as const;

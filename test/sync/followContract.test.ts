@@ -5,19 +5,11 @@ import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { EMPTY_VIEW, FollowClient, type SessionReference } from '@/features/follow/followClient';
 
-import {
-  type ContractServer,
-  type ContractUser,
-  startMemoryContractServer,
-  startRealContractServer,
-} from './contractServers';
+import { CONTRACT_SERVERS, type ContractServer, type ContractUser } from './contractServers';
 
 const SOCKET_TIMEOUT = { timeout: 30_000 };
 
-describe.each([
-  ['the in-memory server', startMemoryContractServer],
-  ['the real server', startRealContractServer],
-])('%s', (_name, startServer) => {
+describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
   let server: ContractServer;
   let memberUser: ContractUser;
   let leader: FollowClient;

@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import type { NewSong } from '@/db/repositories/songs';
+
 import { FAKE_ACCOUNTS } from '../dev/fakeAuth';
+import { seedSetlist } from './fixtures';
 import type { MemoryServer } from './memoryServer/memoryServer';
 import type { MemoryResponse } from './memoryServer/responses';
 import { createTestDevice, syncDevice, type TestDevice } from './testDevice';
@@ -22,6 +25,15 @@ export async function createBandDevices() {
   const { server } = leader;
   const member = await createTestDevice({ account: FAKE_ACCOUNTS.singer, server, isOnline: true });
   return { leader, member, server, bandId: await seedBand([leader, member]) };
+}
+
+/** Like `createBandDevices`, with a setlist of `entries` that both devices have. */
+export async function createBandWithSetlist(entries: NewSong[]) {
+  const band = await createBandDevices();
+  const setlist = await seedSetlist(band.leader, { libraryId: band.bandId, entries });
+  await syncDevice(band.leader);
+  await syncDevice(band.member);
+  return { ...band, ...setlist };
 }
 
 /**

@@ -6,31 +6,26 @@ import { FollowClient } from '@/features/follow/followClient';
 import { RealtimeClient } from '@/sync/realtimeClient';
 
 import { getFakeToken } from '../dev/fakeAuth';
-import { createBandDevices } from './bands';
-import { seedSetlist, SONGS } from './fixtures';
+import { createBandWithSetlist } from './bands';
+import { createFixedCredentials } from './fixedCredentials';
+import { SONGS } from './fixtures';
 import { LONG_SONG } from './playMode';
-import { syncDevice, type TestDevice } from './testDevice';
+import type { TestDevice } from './testDevice';
 
 const cleanups: (() => void)[] = [];
 
 afterEach(() => cleanups.splice(0).forEach((cleanUp) => cleanUp()));
 
 /** Creates a band whose setlist is Long Road (G, 30 lines), River Road (G) and Shenandoah (D). */
-export async function seedBandSetlist() {
-  const band = await createBandDevices();
-  const entries = [LONG_SONG, SONGS.riverRoad, SONGS.shenandoah];
-  const setlist = await seedSetlist(band.leader, { libraryId: band.bandId, entries });
-  await syncDevice(band.leader);
-  await syncDevice(band.member);
-  return { ...band, ...setlist };
+export function seedBandSetlist() {
+  return createBandWithSetlist([LONG_SONG, SONGS.riverRoad, SONGS.shenandoah]);
 }
 
 /** Runs the Follow Me client of a device without its screens. Call it after `renderApp`. */
 export function connectFollowClient({ account, services }: TestDevice) {
-  const token = getFakeToken(account);
   const realtimeClient = new RealtimeClient({
     apiUrl: services.apiUrl,
-    credentials: { getAccessToken: () => token, refreshAccessToken: async () => token },
+    credentials: createFixedCredentials(getFakeToken(account)),
     WebSocket: services.network.WebSocket,
   });
   const client = new FollowClient(realtimeClient);

@@ -1,4 +1,4 @@
-import { cleanup, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { ServicesContext } from '@/services/ServicesContext';
@@ -21,6 +21,19 @@ export async function restartApp(device: TestDevice, initialUrl = '/') {
   await cleanup();
   resetStores();
   return renderApp(device, initialUrl);
+}
+
+/** Changes the connection of a device whose app is running. */
+export function setAppOnline(device: TestDevice, isOnline: boolean) {
+  return act(async () => device.setOnline(isOnline));
+}
+
+export function findButton(name: string | RegExp) {
+  return screen.findByRole('button', { name });
+}
+
+export function findHeading(name: string) {
+  return screen.findByRole('heading', { name });
 }
 
 export async function pressControl(role: string, name: string | RegExp) {

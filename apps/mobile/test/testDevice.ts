@@ -13,6 +13,7 @@ import { pushChanges } from '@/sync/push';
 
 import { createFakeAuth, createFakeSession, FAKE_ACCOUNTS, getFakeToken } from '../dev/fakeAuth';
 import { createFakePdfService } from './fakePdf';
+import { createFixedCredentials } from './fixedCredentials';
 import { createMemoryDatabaseFiles } from './memoryDatabaseFiles';
 import { createMemoryFileStorage } from './memoryFiles';
 import { createMemoryNetwork } from './memoryServer/memoryNetwork';
@@ -78,11 +79,8 @@ export async function createTestDevice({
 
 /** The context's client reaches the server also if the device is offline. */
 export function createSyncContext({ account, database, server }: TestDevice) {
-  const accessToken = getFakeToken(account);
-  const api = createApiClient(createMemoryNetwork(server, true).http, {
-    getAccessToken: () => accessToken,
-    refreshAccessToken: async () => accessToken,
-  });
+  const credentials = createFixedCredentials(getFakeToken(account));
+  const api = createApiClient(createMemoryNetwork(server, true).http, credentials);
   return { database, api };
 }
 

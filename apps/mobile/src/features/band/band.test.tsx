@@ -1,10 +1,8 @@
 import { createBandDevices, seedBand, stubRoute } from '@test/bands';
 import { createErrorResponse } from '@test/memoryServer/responses';
-import { fillField, pressButton, renderApp, restartApp } from '@test/renderApp';
+import { fillField, findHeading, pressButton, renderApp, restartApp } from '@test/renderApp';
 import { createTestDevice } from '@test/testDevice';
 import { act, screen } from '@testing-library/react-native';
-
-const findHeading = (name: string) => screen.findByRole('heading', { name });
 
 async function submitNewBand() {
   await pressButton('Create a band');

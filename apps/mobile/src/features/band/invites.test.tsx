@@ -1,6 +1,6 @@
 import { stubRoute } from '@test/bands';
 import { createErrorResponse } from '@test/memoryServer/responses';
-import { fillField, pressButton, renderApp, restartApp } from '@test/renderApp';
+import { fillField, pressButton, renderApp, restartApp, setAppOnline } from '@test/renderApp';
 import { createTestDevice } from '@test/testDevice';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
@@ -103,7 +103,7 @@ it('retries a link that was opened offline', async () => {
   await renderApp(device, LINK_PATH);
   await screen.findByText(/Can't reach Standlight/);
 
-  await act(async () => device.setOnline(true));
+  await setAppOnline(device, true);
   await pressButton('Try again');
 
   expect(await screen.findByText(PROMPT)).toBeOnTheScreen();

@@ -1,25 +1,19 @@
-import { createBandDevices, seedBand, stubRoute } from '@test/bands';
+import { createBandDevices, createBandWithSetlist, seedBand, stubRoute } from '@test/bands';
 import { seedSetlist, seedSong, SONGS } from '@test/fixtures';
-import { pressButton, pressControl, renderApp } from '@test/renderApp';
+import { findButton, pressButton, pressControl, renderApp, setAppOnline } from '@test/renderApp';
 import { writeOnDevice } from '@test/syncedDevices';
 import { syncDevice } from '@test/testDevice';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { deleteEntities } from '@/db/entityWrites';
 
 const TOGGLE_NAME = 'Share with Tuesday Trio';
 
-const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
 const queryButtons = (name: string | RegExp) => screen.queryAllByRole('button', { name });
 
 /** The band has the leader's setlist Saturday market, with River Road and Amazing Grace. */
-async function seedSharedLibrary() {
-  const band = await createBandDevices();
-  const entries = [SONGS.riverRoad, SONGS.amazingGrace];
-  const setlist = await seedSetlist(band.leader, { libraryId: band.bandId, entries });
-  await syncDevice(band.leader);
-  await syncDevice(band.member);
-  return { ...band, ...setlist };
+function seedSharedLibrary() {
+  return createBandWithSetlist([SONGS.riverRoad, SONGS.amazingGrace]);
 }
 
 function stubSongSharing(
@@ -188,7 +182,7 @@ describe('a member', () => {
     await findButton(/^2\. River Road/);
     server.store.setRole(leader.account, bandId, 'member');
 
-    await act(async () => leader.setOnline(true));
+    await setAppOnline(leader, true);
 
     expect(await screen.findByText(/“Saturday market” was undone/)).toBeOnTheScreen();
     expect(await findButton(/^1\. River Road/)).toBeOnTheScreen();

@@ -1,7 +1,7 @@
-import { pressButton, renderApp } from '@test/renderApp';
+import { pressButton, renderApp, setAppOnline } from '@test/renderApp';
 import { createDevicePair, editSong } from '@test/syncedDevices';
 import { syncDevice } from '@test/testDevice';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { findSong } from '@/db/repositories/songs';
 
@@ -52,7 +52,7 @@ it('loads by itself when the connection returns', async () => {
   const { phone } = await openHistoryOfEditedSong({ isOnline: false });
   await screen.findByText(/Can't reach Standlight/);
 
-  await act(() => phone.setOnline(true));
+  await setAppOnline(phone, true);
 
   expect(await screen.findByText(/1 line differs/)).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { seedSong, seedSongs, SONGS } from '@test/fixtures';
 import { expectListedTitles, selectSongs } from '@test/library';
-import { fillField, pressButton, pressControl, renderApp } from '@test/renderApp';
+import { fillField, findButton, pressButton, pressControl, renderApp } from '@test/renderApp';
 import { createTestDevice, type TestDevice } from '@test/testDevice';
 import { setWindowSize, TABLET_SIZE } from '@test/windowSize';
 import { screen } from '@testing-library/react-native';
@@ -10,8 +10,6 @@ import { listFolders, moveFolder } from '@/db/repositories/folders';
 import { findSong } from '@/db/repositories/songs';
 
 let device: TestDevice;
-
-const findButton = (name: string) => screen.findByRole('button', { name });
 
 async function chooseFolderAction(folderName: string, action: string) {
   await renderApp(device);

@@ -1,5 +1,12 @@
 import { seedSetlist, seedSongs, SONGS } from '@test/fixtures';
-import { fillField, pressButton, pressControl, renderApp, restartApp } from '@test/renderApp';
+import {
+  fillField,
+  findButton,
+  pressButton,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '@test/renderApp';
 import { createTestDevice, type TestDevice } from '@test/testDevice';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
@@ -13,7 +20,6 @@ beforeEach(async () => {
   device = await createTestDevice();
 });
 
-const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
 const getTitles = () => screen.getAllByTestId('entry-title').flatMap((text) => text.children);
 const expectTitles = (expected: string[]) => waitFor(() => expect(getTitles()).toEqual(expected));
 

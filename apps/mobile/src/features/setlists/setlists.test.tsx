@@ -1,13 +1,17 @@
 import { seedSetlist, SONGS } from '@test/fixtures';
-import { fillField, pressButton, renderApp, restartApp } from '@test/renderApp';
+import {
+  fillField,
+  findButton,
+  findHeading,
+  pressButton,
+  renderApp,
+  restartApp,
+} from '@test/renderApp';
 import { createTestDevice } from '@test/testDevice';
 import { setWindowSize, TABLET_SIZE } from '@test/windowSize';
 import { screen } from '@testing-library/react-native';
 
 import { outbox } from '@/db/schema';
-
-const findHeading = (name: string) => screen.findByRole('heading', { name });
-const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
 
 async function openList() {
   const device = await createTestDevice();

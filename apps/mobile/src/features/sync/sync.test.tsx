@@ -1,5 +1,5 @@
 import { createErrorResponse } from '@test/memoryServer/memoryServer';
-import { pressButton, pressControl, renderApp, restartApp } from '@test/renderApp';
+import { pressButton, pressControl, renderApp, restartApp, setAppOnline } from '@test/renderApp';
 import { addSong, createDevicePair, editSong } from '@test/syncedDevices';
 import { createTestDevice, syncDevice } from '@test/testDevice';
 import { act, screen, waitFor } from '@testing-library/react-native';
@@ -83,7 +83,7 @@ describe('triggers', () => {
     await renderApp(phone);
     await screen.findByLabelText('Sync status: Offline, 1 change waiting');
 
-    await act(() => phone.setOnline(true));
+    await setAppOnline(phone, true);
 
     expect(await screen.findByLabelText('Sync status: Up to date')).toBeVisible();
   });

@@ -5,7 +5,7 @@ import { seedSetlist, seedSong, SONGS } from '@test/fixtures';
 import { pressKey } from '@test/hardwareKeys';
 import { createPickedFile } from '@test/memoryFiles';
 import { advanceTime, expectPage, tapPage } from '@test/playMode';
-import { pressButton, renderApp, restartApp } from '@test/renderApp';
+import { pressButton, renderApp, restartApp, setAppOnline } from '@test/renderApp';
 import { createTestDevice, syncDevice, type TestDevice } from '@test/testDevice';
 import { setWindowSize } from '@test/windowSize';
 import { act, screen } from '@testing-library/react-native';
@@ -141,7 +141,7 @@ describe('Play Mode', () => {
     await openSet();
     await expectPage('Score', 'Page 1 of 3');
 
-    await act(async () => device.setOnline(true));
+    await setAppOnline(device, true);
     await advanceTime(1000);
 
     expect(await listAttachments(device.database, [songId])).toEqual([]);

@@ -5,7 +5,7 @@ import { seedSong, SONGS } from '@test/fixtures';
 import { connectFollowClient, expectFollowStatus, seedBandSetlist } from '@test/followMe';
 import { pressKey } from '@test/hardwareKeys';
 import { advanceTime, expectPage, queryPageText } from '@test/playMode';
-import { pressButton, renderApp, restartApp } from '@test/renderApp';
+import { pressButton, renderApp, restartApp, setAppOnline } from '@test/renderApp';
 import { writeOnDevice } from '@test/syncedDevices';
 import { syncDevice } from '@test/testDevice';
 import { act, screen } from '@testing-library/react-native';
@@ -54,10 +54,6 @@ function setMemberPreference(index: number, fields: PreferenceFields) {
   return writeOnDevice(band.member, (transaction) =>
     updateSongPreference(transaction, band.songIds[index]!, fields),
   );
-}
-
-function setMemberOnline(isOnline: boolean) {
-  return act(async () => band.member.setOnline(isOnline));
 }
 
 function getScrollOffset() {
@@ -191,7 +187,7 @@ it('keeps the last song until a missing one is pulled', async () => {
 
 it('goes on by hand while disconnected', async () => {
   await joinSession();
-  await setMemberOnline(false);
+  await setAppOnline(band.member, false);
 
   await pressKey('ArrowRight');
 
@@ -201,11 +197,11 @@ it('goes on by hand while disconnected', async () => {
 
 it('catches up on reconnecting, without a dialog', async () => {
   await joinSession();
-  await setMemberOnline(false);
+  await setAppOnline(band.member, false);
   await showEntry(1);
   await expectPage('Long Road', 'Page 1 of 3');
 
-  await setMemberOnline(true);
+  await setAppOnline(band.member, true);
 
   await expectPage('River Road', 'Page 1 of 1');
   expect(screen.queryByRole('dialog')).toBeNull();
@@ -215,7 +211,7 @@ it('reopens on the last song after a crash, also offline', async () => {
   await joinSession();
   await showEntry(1);
   await advanceTime(200);
-  await setMemberOnline(false);
+  await setAppOnline(band.member, false);
 
   await restartApp(band.member);
 
@@ -237,7 +233,7 @@ it('keeps the song when the session ends, and follows the next session', async (
 
 it('asks for the state of a session whose leader has gone silent', async () => {
   await joinSession();
-  await act(async () => band.leader.setOnline(false));
+  await setAppOnline(band.leader, false);
   band.server.followSessions.expireSession('first');
 
   await advanceTime(2 * HEARTBEAT_INTERVAL_MS);

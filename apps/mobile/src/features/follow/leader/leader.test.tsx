@@ -5,7 +5,7 @@ import { seedSong, SONGS } from '@test/fixtures';
 import { connectFollowClient, expectFollowStatus, seedBandSetlist } from '@test/followMe';
 import { pressKey } from '@test/hardwareKeys';
 import { advanceTime, expectPage, queryPageText, tapPage } from '@test/playMode';
-import { pressButton, renderApp, restartApp } from '@test/renderApp';
+import { pressButton, renderApp, restartApp, setAppOnline } from '@test/renderApp';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -32,10 +32,6 @@ async function startSetlist() {
   await openChooser();
   await pressButton(/Saturday market/);
   await expectView({ songId: band.songIds[0] });
-}
-
-function setLeaderOnline(isOnline: boolean) {
-  return act(async () => band.leader.setOnline(isOnline));
 }
 
 beforeEach(async () => {
@@ -112,11 +108,11 @@ it('withholds an unshared song until the leader shares it', async () => {
 
 it('sends the current song on reconnecting', async () => {
   await startSetlist();
-  await setLeaderOnline(false);
+  await setAppOnline(band.leader, false);
   for (let count = 0; count < 3; count++) await pressKey('ArrowRight');
   await expectFollowStatus('Disconnected');
 
-  await setLeaderOnline(true);
+  await setAppOnline(band.leader, true);
 
   await expectView({ songId: band.songIds[1] });
 });
@@ -132,10 +128,10 @@ it('restores a session that the server has lost', async () => {
 
 it('delivers an End that was pressed offline', async () => {
   await startSetlist();
-  await setLeaderOnline(false);
+  await setAppOnline(band.leader, false);
   await pressButton('End');
 
-  await setLeaderOnline(true);
+  await setAppOnline(band.leader, true);
 
   await waitFor(() => expect(getSession()?.state).toBe('ended'));
   await expectFollowStatus('Session ended');
