@@ -1,19 +1,16 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { spacing, useColors } from '@/theme';
+
+import { useHasDelayElapsed } from './useHasDelayElapsed';
 
 /** Local reads end within this delay, so they never flash a spinner. */
 const SPINNER_DELAY_MS = 250;
 
 export function LoadingState(): ReactNode {
   const colors = useColors();
-  const [isSpinnerVisible, setIsSpinnerVisible] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsSpinnerVisible(true), SPINNER_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isSpinnerVisible = useHasDelayElapsed(SPINNER_DELAY_MS);
 
   return (
     <View style={styles.container}>

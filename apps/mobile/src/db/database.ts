@@ -90,8 +90,12 @@ export async function openDatabase({
 }
 
 /** Drizzle's error message lists the bound parameters, and charts must not reach a crash report. */
+export function unwrapDriverError(error: unknown): unknown {
+  return error instanceof DrizzleQueryError ? error.cause : error;
+}
+
 export function rethrowDriverError(error: unknown): never {
-  throw error instanceof DrizzleQueryError ? error.cause : error;
+  throw unwrapDriverError(error);
 }
 
 async function openMigratedConnection(

@@ -1,14 +1,14 @@
-import { DrizzleQueryError, getTableName } from 'drizzle-orm';
-import { random } from 'es-toolkit';
+import { getTableName } from 'drizzle-orm';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ApiClient } from '@/api/client';
 import { ApiError, isUnauthorizedError, OfflineError } from '@/api/errors';
-import type { Database } from '@/db/database';
+import { type Database, unwrapDriverError } from '@/db/database';
 import { countPendingChanges } from '@/db/repositories/outbox';
 import { outbox } from '@/db/schema';
 import type { Reporting } from '@/services/reporting';
 
+import { getRetryDelayMs } from './backoff';
 import { pullChanges, type PullProgress } from './pull';
 import { pushChanges } from './push';
 
@@ -32,8 +32,7 @@ interface CycleWaiter {
   reject: (error: unknown) => void;
 }
 
-const MIN_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 60_000;
+const RETRY_DELAY_RANGE_MS = { min: 1000, max: 60_000 };
 /** Covers networks that block the socket, and with it `library.changed`. */
 const POLL_INTERVAL_MS = 120_000;
 
@@ -141,9 +140,7 @@ export class SyncEngine {
     const phase = error instanceof OfflineError ? 'offline' : 'failed';
     const isNewFailure = phase === 'failed' && this.statusStore.getState().phase !== 'failed';
     if (isNewFailure && !isUnauthorizedError(error)) {
-      // Drizzle's own message lists the bound parameters.
-      const reportedError = error instanceof DrizzleQueryError ? error.cause : error;
-      this.options.reporting.reportError(reportedError, 'Sync');
+      this.options.reporting.reportError(unwrapDriverError(error), 'Sync');
     }
     this.failureCount += 1;
     this.statusStore.setState({ phase, firstPullProgress: null });
@@ -156,7 +153,6 @@ export class SyncEngine {
 
   private getNextDelay(): number {
     if (this.failureCount === 0) return POLL_INTERVAL_MS;
-    const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** this.failureCount, MAX_RETRY_DELAY_MS);
-    return random(delayMs / 2, delayMs);
+    return getRetryDelayMs(this.failureCount, RETRY_DELAY_RANGE_MS);
   }
 }

@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit';
+
 import type { Point, Rect, Size } from '../layout';
 import type { Mark, MarkKind } from './model';
 
@@ -71,6 +73,6 @@ function getPointDistance({ x, y }: Point, [start, end]: LineSegment): number {
   const [deltaX, deltaY] = [end.x - start.x, end.y - start.y];
   const squaredLength = deltaX ** 2 + deltaY ** 2;
   const dotProduct = (x - start.x) * deltaX + (y - start.y) * deltaY;
-  const ratio = squaredLength === 0 ? 0 : Math.min(1, Math.max(0, dotProduct / squaredLength));
+  const ratio = squaredLength === 0 ? 0 : clamp(dotProduct / squaredLength, 0, 1);
   return Math.hypot(start.x + ratio * deltaX - x, start.y + ratio * deltaY - y);
 }

@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { groupBy, minBy } from 'es-toolkit';
 
 import {
   buildReadingLines,
@@ -34,16 +34,6 @@ function getLineText(line: ReadingLine): string {
   }
 }
 
-function groupByHash<Line extends { lineHash: string }>(lines: Line[]): Map<string, Line[]> {
-  const linesByHash = new Map<string, Line[]>();
-  for (const line of lines) {
-    const occurrences = linesByHash.get(line.lineHash) ?? [];
-    occurrences.push(line);
-    linesByHash.set(line.lineHash, occurrences);
-  }
-  return linesByHash;
-}
-
 /** Identifies each reading line of a song, in order. No key, capo or view option affects it. */
 export function identifyLines(song: Pick<StoredChart, 'body' | 'notation'>): LineIdentity[] {
   const identities = buildReadingLines(parseChordPro(song.body, song.notation)).map((line) => {
@@ -58,7 +48,7 @@ export function identifyLines(song: Pick<StoredChart, 'body' | 'notation'>): Lin
       occurrenceCount: 1,
     };
   });
-  for (const occurrences of groupByHash(identities).values()) {
+  for (const occurrences of Object.values(groupBy(identities, (identity) => identity.lineHash))) {
     occurrences.forEach((identity, index) => {
       identity.occurrenceIndex = index;
       identity.occurrenceCount = occurrences.length;
@@ -75,7 +65,7 @@ export function matchAnnotations(
   annotations: Annotation[],
   lines: LineIdentity[],
 ): MatchedAnnotations {
-  const linesByHash = groupByHash(lines);
+  const linesByHash = new Map(Object.entries(groupBy(lines, (line) => line.lineHash)));
   const result: MatchedAnnotations = { matched: [], orphaned: [] };
   for (const annotation of annotations) {
     const candidates = linesByHash.get(annotation.lineHash) ?? [];

@@ -6,7 +6,3 @@ export function getInitials(displayName: string): string {
     .map((word) => [...word][0]);
   return `${first}${others.at(-1) ?? ''}`.toUpperCase();
 }
-
-export function formatMemberCount(memberCount: number): string {
-  return memberCount === 1 ? '1 member' : `${memberCount} members`;
-}

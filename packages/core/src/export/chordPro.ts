@@ -12,33 +12,12 @@ import {
 import { isDirective } from '../chart/directives';
 import { formatKey } from '../chords';
 import { removeInstrumentalLines } from '../layout/items';
+import { formatDirectives, formatMetadataLines } from './metadataLines';
 import { formatSoundingKey } from './songDetails';
 import type { ExportDocument, ExportSong } from './types';
 
-type Field = [name: string, value: string | number | null];
-
 export function createChordProText({ songs }: ExportDocument): string {
   return `${songs.map(formatSong).join('\n\n{new_song}\n')}\n`;
-}
-
-/** Returns the directives for a song's fields other than its key. */
-function formatMetadataLines(song: ExportSong): string[] {
-  return formatDirectives([
-    ['title', song.title],
-    ['artist', song.artist],
-    ['tempo', song.tempo],
-    ['time', song.timeSig],
-    ['duration', song.durationSeconds],
-    ...song.tags.map((tag): Field => ['tag', tag]),
-  ]);
-}
-
-function formatDirectives(fields: Field[]): string[] {
-  return fields
-    .filter(([, value]) => value)
-    .map(
-      ([name, value]) => createDirective(name, String(value).replace(/[\s\p{Cc}]+/gu, ' ')).text,
-    );
 }
 
 function formatSong(song: ExportSong): string {

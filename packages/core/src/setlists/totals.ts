@@ -1,3 +1,7 @@
+import { sumBy } from 'es-toolkit';
+
+import { formatCount } from '../library/formatCount';
+
 export interface SetlistTotals {
   songCount: number;
   /** The sum over the songs that have a duration. */
@@ -7,7 +11,7 @@ export interface SetlistTotals {
 }
 
 export function formatSongCount(songCount: number): string {
-  return songCount === 1 ? '1 song' : `${songCount} songs`;
+  return formatCount(songCount, 'song');
 }
 
 /** Rounds to whole minutes: "48 min", "1 h 55 min", "2 h". A positive duration is at least 1 min. */
@@ -23,7 +27,7 @@ export function formatDuration(durationSeconds: number): string {
 export function calculateSetlistTotals(durations: (number | null)[]): SetlistTotals {
   return {
     songCount: durations.length,
-    durationSeconds: durations.reduce<number>((sum, duration) => sum + (duration ?? 0), 0),
+    durationSeconds: sumBy(durations, (duration) => duration ?? 0),
     hasUntimedSongs: durations.includes(null),
   };
 }

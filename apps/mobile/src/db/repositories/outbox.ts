@@ -1,11 +1,10 @@
-import { and, count, eq, inArray, lte, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, type SQL, sql } from 'drizzle-orm';
 
 import type { Reader, Transaction } from '../database';
 import { type EntityType, outbox, type OutboxChange } from '../schema';
 
 export async function countPendingChanges({ orm }: Reader): Promise<number> {
-  const row = await orm.select({ changeCount: count() }).from(outbox).get();
-  return row?.changeCount ?? 0;
+  return orm.$count(outbox);
 }
 
 /** Returns the oldest changes within both limits, and the oldest one even if it is larger. */

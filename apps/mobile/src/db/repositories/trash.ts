@@ -4,7 +4,8 @@ import { chunk, orderBy, uniqBy } from 'es-toolkit';
 
 import type { Reader } from '../database';
 import { MAX_ROWS_PER_STATEMENT } from '../entityWrites';
-import { setlistEntries, setlists, songs, syncState } from '../schema';
+import { setlistEntries, setlists, songs } from '../schema';
+import { getSyncState } from './syncState';
 
 export interface TrashItem {
   entityType: 'song' | 'setlist';
@@ -23,12 +24,11 @@ const TRASH_SOURCES = [
 ] as const;
 
 /** Returns the songs and setlists that can still be restored, the last deleted first. */
-export async function listTrashItems({ orm }: Reader, deviceTime: number): Promise<TrashItem[]> {
-  const state = await orm.select().from(syncState).get();
-  const serverTime = deviceTime + (state?.clockOffsetMs ?? 0);
+export async function listTrashItems(reader: Reader, deviceTime: number): Promise<TrashItem[]> {
+  const serverTime = deviceTime + (await getSyncState(reader)).clockOffsetMs;
   const items: TrashItem[] = [];
   for (const { entityType, table, nameColumn, createdBy } of TRASH_SOURCES) {
-    const rows = await orm
+    const rows = await reader.orm
       .select({
         id: table.id,
         libraryId: table.libraryId,

@@ -12,7 +12,7 @@ import { ListSection } from '@/components/ListSection';
 import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { useAccount } from '@/features/auth/AccountContext';
-import { useSession } from '@/features/auth/SessionProvider';
+import { useIsSessionExpired } from '@/features/auth/SessionProvider';
 
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { DisplayNameRow } from './DisplayNameRow';
@@ -21,7 +21,7 @@ import { SignOutSheet } from './SignOutSheet';
 
 export function AccountScreen(): ReactNode {
   const { email } = useAccount();
-  const isExpired = useSession((state) => state.session?.isExpired ?? false);
+  const isExpired = useIsSessionExpired();
   const [sheet, setSheet] = useState<'password' | 'signOut' | 'delete' | null>(null);
   const closeSheet = (): void => setSheet(null);
 

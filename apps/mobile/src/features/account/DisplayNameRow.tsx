@@ -1,3 +1,4 @@
+import { MAX_NAME_LENGTH } from '@standlight/core';
 import { useMutation } from '@tanstack/react-query';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
@@ -9,8 +10,6 @@ import { useDialogs } from '@/components/sheets/DialogProvider';
 import { showToast } from '@/components/toast/toastStore';
 import { useAccount } from '@/features/auth/AccountContext';
 import { useSession } from '@/features/auth/SessionProvider';
-
-const MAX_DISPLAY_NAME_LENGTH = 100;
 
 export function DisplayNameRow(): ReactNode {
   const api = useApi();
@@ -28,7 +27,7 @@ export function DisplayNameRow(): ReactNode {
       title: 'Your name',
       label: 'Name that bandmates see',
       confirmLabel: 'Save',
-      maxLength: MAX_DISPLAY_NAME_LENGTH,
+      maxLength: MAX_NAME_LENGTH,
       // A name that failed to save need not be typed again.
       initialText: nameChange.isError ? nameChange.variables : account.displayName,
     });

@@ -1,20 +1,16 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { InlineError } from '@/components/InlineError';
 import { Sheet } from '@/components/sheets/Sheet';
 import { Text } from '@/components/Text';
-import { Toggle } from '@/components/Toggle';
+import { ToggleRow } from '@/components/ToggleRow';
 import { countDeviceOnlyData, DEVICE_ONLY_TABLES } from '@/db/repositories/deviceOnlyData';
 import { useLiveQuery } from '@/db/useLiveQuery';
-import { spacing } from '@/theme';
 
 import { RemovalButtons } from './RemovalButtons';
 import { listSignOutWarnings } from './signOutWarnings';
 import { useSignOut } from './useSignOut';
-
-const REMOVAL_LABEL = 'Remove my library from this device';
 
 export function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
   const signOut = useSignOut();
@@ -50,15 +46,11 @@ export function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
           ? 'What has synced stays in your account.'
           : 'Your library stays on this device for your next sign-in. Other accounts see none of it.'}
       </Text>
-      <View style={styles.toggleRow}>
-        <Text style={styles.toggleLabel}>{REMOVAL_LABEL}</Text>
-        <Toggle label={REMOVAL_LABEL} value={shouldRemoveData} onChange={setShouldRemoveData} />
-      </View>
+      <ToggleRow
+        label="Remove my library from this device"
+        value={shouldRemoveData}
+        onChange={setShouldRemoveData}
+      />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  toggleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  toggleLabel: { flex: 1 },
-});

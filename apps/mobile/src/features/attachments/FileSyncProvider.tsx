@@ -2,7 +2,7 @@ import { createContext, type PropsWithChildren, type ReactNode, useEffect, useMe
 
 import { useCredentials } from '@/api/ApiContext';
 import { useDatabase } from '@/db/DatabaseContext';
-import { useSession } from '@/features/auth/SessionProvider';
+import { useIsSessionExpired } from '@/features/auth/SessionProvider';
 import { useServices } from '@/services/ServicesContext';
 import { FileSync } from '@/sync/files/fileSync';
 import { useSyncEngine } from '@/sync/SyncClientsContext';
@@ -16,7 +16,7 @@ export function FileSyncProvider({ children }: PropsWithChildren): ReactNode {
   const database = useDatabase();
   const credentials = useCredentials();
   const engine = useSyncEngine();
-  const isExpired = useSession((state) => state.session?.isExpired ?? false);
+  const isExpired = useIsSessionExpired();
   const fileSync = useMemo(
     () => new FileSync({ ...services, database, credentials, engine }),
     [services, database, credentials, engine],

@@ -7,7 +7,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useStore } from 'zustand';
 
 import type { Attachment } from '@/db/schema';
-import { useSession } from '@/features/auth/SessionProvider';
+import { useIsSessionExpired } from '@/features/auth/SessionProvider';
 import type { DownloadFailure } from '@/sync/files/fileSync';
 import { useSyncEngine } from '@/sync/SyncClientsContext';
 import type { ColorName } from '@/theme';
@@ -28,7 +28,7 @@ export function useTransferStatus(attachment: Attachment): TransferStatus {
   const { id, localPath, remotePath, uploadState } = attachment;
   const downloadFailure = useStore(useFileSync().downloadFailureStore, (failures) => failures[id]);
   const isOffline = useStore(useSyncEngine().statusStore, ({ phase }) => phase === 'offline');
-  const isExpired = useSession((state) => state.session?.isExpired ?? false);
+  const isExpired = useIsSessionExpired();
 
   if (localPath && remotePath) return { label: 'Uploaded', icon: CloudCheck, color: 'success' };
   if (localPath) return describeUpload(uploadState);

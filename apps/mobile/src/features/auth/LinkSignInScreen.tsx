@@ -8,7 +8,7 @@ import { useServices } from '@/services/ServicesContext';
 
 import { AuthError } from './AuthError';
 import { AuthPage } from './AuthPage';
-import { useSession } from './SessionProvider';
+import { useIsSignedIn } from './SessionProvider';
 import { useSignIn } from './useSignIn';
 
 /** The target of a mailed link. It waits for a press, because mail scanners open links too. */
@@ -20,7 +20,7 @@ export function LinkSignInScreen(): ReactNode {
 
 function LinkSignInPage({ token }: { token?: string }): ReactNode {
   const signIn = useSignIn(useServices().auth.signInWithLink);
-  const isSignedIn = useSession(({ session }) => session !== null && !session.isExpired);
+  const isSignedIn = useIsSignedIn();
   const leavePage = (): void => router.dismissTo(isSignedIn ? '/' : '/sign-in');
 
   if (!token || signIn.error instanceof ApiError) {

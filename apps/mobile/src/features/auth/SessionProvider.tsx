@@ -26,3 +26,12 @@ export function useSessionStore(): SessionStore {
 export function useSession<Selection>(selectState: (state: SessionState) => Selection): Selection {
   return useStore(useSessionStore(), selectState);
 }
+
+/** True once the server has refused the stored session. */
+export function useIsSessionExpired(): boolean {
+  return useSession(({ session }) => session?.isExpired ?? false);
+}
+
+export function useIsSignedIn(): boolean {
+  return useSession(({ session }) => session !== null && !session.isExpired);
+}

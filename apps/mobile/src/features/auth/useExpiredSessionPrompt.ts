@@ -1,14 +1,14 @@
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
-import { useSession } from './SessionProvider';
+import { useIsSessionExpired } from './SessionProvider';
 
 /**
  * Opens Sign-in once per expiry, and only while the calling route has focus, so that it never
  * covers Play Mode, a song or the editor.
  */
 export function useExpiredSessionPrompt(): void {
-  const isExpired = useSession((state) => state.session?.isExpired ?? false);
+  const isExpired = useIsSessionExpired();
   const isFocused = useIsFocused();
   const hasPromptedRef = useRef(false);
 

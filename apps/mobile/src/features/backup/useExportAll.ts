@@ -1,4 +1,4 @@
-import { formatFileSize, MAX_ARCHIVE_BYTES } from '@standlight/core';
+import { formatCount, formatFileSize, MAX_ARCHIVE_BYTES } from '@standlight/core';
 import type { LibraryArchive } from '@standlight/core/export/archive';
 import { useState } from 'react';
 
@@ -16,7 +16,7 @@ interface ExportAll {
 }
 
 function formatFileCount(fileCount: number): string {
-  return fileCount === 1 ? '1 attached file' : `${fileCount} attached files`;
+  return formatCount(fileCount, 'attached file');
 }
 
 function describeOmissions({ missingFileCount, excessFileCount }: LibraryArchive): string {

@@ -4,8 +4,9 @@ import { type ReactNode, useCallback } from 'react';
 import { Button } from '@/components/Button';
 import { OpenInAppButton } from '@/components/OpenInAppButton';
 import { AuthPage } from '@/features/auth/AuthPage';
+import { useIsSignedIn } from '@/features/auth/SessionProvider';
 
-import { getJoinHref, useIsSignedIn, useSavePendingInvite } from './pendingInvite';
+import { getJoinHref, useSavePendingInvite } from './pendingInvite';
 
 /** The target of an invite link, which is open to someone who has not signed in. */
 export function InviteLinkScreen(): ReactNode {

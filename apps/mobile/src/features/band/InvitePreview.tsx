@@ -1,4 +1,4 @@
-import { formatMemberCount } from '@standlight/core';
+import { formatCount } from '@standlight/core';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Unlink from 'lucide-react-native/icons/unlink';
@@ -80,7 +80,7 @@ function JoinPrompt({
     <EmptyState
       icon={Users}
       title={`Join ${bandName}?`}
-      message={`${formatMemberCount(memberCount)}, led by ${leaderName}. You get the band's songs and setlists. Your own stay private until you share them.`}
+      message={`${formatCount(memberCount, 'member')}, led by ${leaderName}. You get the band's songs and setlists. Your own stay private until you share them.`}
     >
       <BandError error={error} />
       <Button variant="primary" label="Join band" isBusy={isPending} onPress={joinBand} />

@@ -1,7 +1,7 @@
 import { type Href, router, useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
-import { useSession } from '@/features/auth/SessionProvider';
+import { useIsSignedIn } from '@/features/auth/SessionProvider';
 import { useServices } from '@/services/ServicesContext';
 import type { SecureStorage } from '@/services/types';
 
@@ -10,10 +10,6 @@ const STORAGE_KEY = 'pendingInviteCode';
 
 export function getJoinHref(code: string): Href {
   return { pathname: '/band/join', params: { code } };
-}
-
-export function useIsSignedIn(): boolean {
-  return useSession(({ session }) => session !== null && !session.isExpired);
 }
 
 /** Keeps `code` until `usePendingInvitePrompt` finds it. */

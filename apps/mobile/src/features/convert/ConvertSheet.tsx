@@ -1,12 +1,13 @@
 import type { DocumentChart } from '@standlight/core/import';
 import { useQuery } from '@tanstack/react-query';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useCredentials } from '@/api/ApiContext';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/sheets/Sheet';
 import { Text } from '@/components/Text';
+import { useHasDelayElapsed } from '@/components/useHasDelayElapsed';
 import type { LocalAttachment } from '@/db/repositories/attachments';
 import { useServices } from '@/services/ServicesContext';
 import { spacing, useColors } from '@/theme';
@@ -65,11 +66,7 @@ export function ConvertSheet({ attachment, onResult }: ConvertSheetProps): React
 
 function ConversionProgress(): ReactNode {
   const colors = useColors();
-  const [isSlow, setIsSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsSlow(true), SLOW_NOTICE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isSlow = useHasDelayElapsed(SLOW_NOTICE_DELAY_MS);
   return (
     <View style={styles.progress}>
       <ActivityIndicator aria-label="Converting" color={colors.accent} />

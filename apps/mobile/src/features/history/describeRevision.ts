@@ -1,3 +1,4 @@
+import { formatCount } from '@standlight/core';
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
@@ -32,5 +33,5 @@ function describeDifference(revision: Revision, song: Song): string {
     difference(currentLines, revisionLines).length,
   );
   if (lineCount === 0) return 'Lines rearranged';
-  return lineCount === 1 ? '1 line differs' : `${lineCount} lines differ`;
+  return formatCount(lineCount, 'line differs', 'lines differ');
 }

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { TRASH_RETENTION_DAYS } from '@standlight/core';
+import { formatCount, TRASH_RETENTION_DAYS } from '@standlight/core';
 import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import ListMusic from 'lucide-react-native/icons/list-music';
@@ -68,7 +68,7 @@ function TrashRow({ item }: { item: TrashItem }): ReactNode {
   const isSong = entityType === 'song';
   const { canRemoveSong, canEditSetlist } = usePermissions();
   const canRestore = isSong ? canRemoveSong(item) : canEditSetlist(item);
-  const remainingTime = remainingDays === 1 ? '1 day left' : `${remainingDays} days left`;
+  const remainingTime = `${formatCount(remainingDays, 'day')} left`;
 
   async function restoreItem(): Promise<void> {
     const { isSaved } = await runWrite((transaction) =>

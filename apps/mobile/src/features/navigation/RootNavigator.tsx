@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
 
-import { useSession } from '@/features/auth/SessionProvider';
+import { useIsSessionExpired, useSession } from '@/features/auth/SessionProvider';
 import { applyThemePreference } from '@/theme';
 import { useAppFonts } from '@/theme/fonts';
 
@@ -10,7 +10,7 @@ export function RootNavigator(): ReactNode {
   const areFontsReady = useAppFonts();
   const isSessionRestored = useSession((state) => state.isRestored);
   const hasSession = useSession((state) => state.session !== null);
-  const isSessionExpired = useSession((state) => state.session?.isExpired ?? false);
+  const isSessionExpired = useIsSessionExpired();
   const isReady = areFontsReady && isSessionRestored;
 
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { getTurnDirection } from '@standlight/core';
+import { formatCount, getTurnDirection } from '@standlight/core';
 import { startCase } from 'es-toolkit';
 import { useIsFocused } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
@@ -87,7 +87,7 @@ interface DirectionTileProps {
 function DirectionTile({ icon, label, pressCount, isLit }: DirectionTileProps): ReactNode {
   const styles = useStyles();
   const color = isLit ? 'accent' : 'textSecondary';
-  const countText = pressCount === 1 ? '1 press' : `${pressCount} presses`;
+  const countText = formatCount(pressCount, 'press', 'presses');
   return (
     <View
       accessible

@@ -11,31 +11,26 @@ import { useApi } from '@/api/ApiContext';
 import { describeRequestError } from '@/api/describeRequestError';
 import type { Schemas } from '@/api/types';
 import { showToast } from '@/components/toast/toastStore';
-import { useSession } from '@/features/auth/SessionProvider';
 import { useSyncEngine } from '@/sync/SyncClientsContext';
 
 export type ShareLink = Schemas['ShareLinkSummary'];
 type ShareTarget = Schemas['ShareTarget'];
 
-/** The query cache outlives a sign-out, so the key names the account. */
-function useQueryKey(): unknown[] {
-  return ['shareLinks', useSession((state) => state.session?.account.id)];
-}
+const QUERY_KEY = ['shareLinks'];
 
 export function useShareLinks(): UseQueryResult<ShareLink[]> {
   const api = useApi();
   return useQuery({
-    queryKey: useQueryKey(),
+    queryKey: QUERY_KEY,
     queryFn: ({ signal }) => api.get('/share-links', { signal }),
   });
 }
 
 function useUpdateCachedLinks(): (update: (links: ShareLink[]) => ShareLink[]) => Promise<void> {
   const queryClient = useQueryClient();
-  const queryKey = useQueryKey();
   return async (update) => {
-    await queryClient.cancelQueries({ queryKey });
-    queryClient.setQueryData<ShareLink[]>(queryKey, (links = []) => update(links));
+    await queryClient.cancelQueries({ queryKey: QUERY_KEY });
+    queryClient.setQueryData<ShareLink[]>(QUERY_KEY, (links = []) => update(links));
   };
 }
 

@@ -1,4 +1,4 @@
-import { formatKey } from '@standlight/core';
+import { formatCount, formatKey } from '@standlight/core';
 import Inbox from 'lucide-react-native/icons/inbox';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Users from 'lucide-react-native/icons/users';
@@ -50,7 +50,7 @@ export function SongHeading({ reading, margin, orphanCount }: SongHeadingProps):
         {orphanCount > 0 && (
           <Chip
             icon={Inbox}
-            label={`${orphanCount} orphaned ${orphanCount === 1 ? 'mark' : 'marks'}`}
+            label={formatCount(orphanCount, 'orphaned mark')}
             onPress={() => openAnnotateScreen(song.id, entry?.id)}
           />
         )}

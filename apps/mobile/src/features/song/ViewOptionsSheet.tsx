@@ -1,7 +1,7 @@
 import { CAPO_RANGE, formatKey, getKeyInterval, transposeKey } from '@standlight/core';
 import { range } from 'es-toolkit';
-import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { KeyGrid } from '@/components/chart/KeyGrid';
 import { OptionGrid } from '@/components/chart/OptionGrid';
@@ -9,7 +9,7 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Sheet } from '@/components/sheets/Sheet';
 import { Text } from '@/components/Text';
-import { Toggle } from '@/components/Toggle';
+import { ToggleRow } from '@/components/ToggleRow';
 
 import { INSTRUMENT_OPTIONS } from './instrumentOptions';
 import { SongDiagramStrip } from './SongDiagramStrip';
@@ -94,19 +94,3 @@ function KeyAndCapoOptions({ reader }: { reader: SongReader }): ReactNode {
     </>
   );
 }
-
-function ToggleRow(props: ComponentProps<typeof Toggle>): ReactNode {
-  return (
-    <View style={styles.toggleRow}>
-      <Text aria-hidden style={styles.toggleLabel}>
-        {props.label}
-      </Text>
-      <Toggle {...props} />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  toggleRow: { flexDirection: 'row', alignItems: 'center' },
-  toggleLabel: { flex: 1 },
-});

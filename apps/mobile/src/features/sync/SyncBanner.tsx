@@ -1,9 +1,10 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
+import { useHasDelayElapsed } from '@/components/useHasDelayElapsed';
 import { useLiveQuery } from '@/db/useLiveQuery';
 import { useSyncEngine } from '@/sync/SyncClientsContext';
 import { createStyles, radius, spacing } from '@/theme';
@@ -31,12 +32,7 @@ export function SyncBanner(): ReactNode {
 
 function FirstPullProgress({ fraction }: { fraction: number }): ReactNode {
   const styles = useStyles();
-  const [isVisible, setIsVisible] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), PROGRESS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isVisible = useHasDelayElapsed(PROGRESS_DELAY_MS);
 
   if (!isVisible) return null;
   return (

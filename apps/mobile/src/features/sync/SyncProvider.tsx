@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { useApi, useCredentials } from '@/api/ApiContext';
 import { useDatabase } from '@/db/DatabaseContext';
-import { useSession } from '@/features/auth/SessionProvider';
+import { useIsSessionExpired } from '@/features/auth/SessionProvider';
 import { useServices } from '@/services/ServicesContext';
 import { RealtimeClient } from '@/sync/realtimeClient';
 import { SyncClientsContext } from '@/sync/SyncClientsContext';
@@ -17,7 +17,7 @@ export function SyncProvider({ children }: PropsWithChildren): ReactNode {
   const database = useDatabase();
   const api = useApi();
   const credentials = useCredentials();
-  const isExpired = useSession((state) => state.session?.isExpired ?? false);
+  const isExpired = useIsSessionExpired();
   const clients = useMemo(
     () => ({
       engine: new SyncEngine({ database, api, reporting }),

@@ -1,6 +1,8 @@
-import { random, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 
 import { ApiError } from '@/api/errors';
+
+import { getRetryDelayMs } from '../backoff';
 
 export interface TransferQueueOptions<Item> {
   /** Returns the unfinished items, the most urgent first. */
@@ -10,8 +12,7 @@ export interface TransferQueueOptions<Item> {
   onError: (error: unknown) => void;
 }
 
-const MIN_RETRY_DELAY_MS = 2000;
-const MAX_RETRY_DELAY_MS = 10 * 60_000;
+const RETRY_DELAY_RANGE_MS = { min: 2000, max: 10 * 60_000 };
 
 /** Transfers one item at a time. A failed item backs off without holding up the others. */
 export class TransferQueue<Item extends { id: string }> {
@@ -89,11 +90,9 @@ export class TransferQueue<Item extends { id: string }> {
   private handleFailure(id: string, error: unknown): void {
     const failureCount = (this.failureCountById.get(id) ?? 0) + 1;
     this.failureCountById.set(id, failureCount);
-    const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+    const delayMs = getRetryDelayMs(failureCount, RETRY_DELAY_RANGE_MS);
     const timer =
-      error instanceof ApiError
-        ? undefined
-        : setTimeout(() => this.endBackoff(id), random(delayMs / 2, delayMs));
+      error instanceof ApiError ? undefined : setTimeout(() => this.endBackoff(id), delayMs);
     this.retryTimerById.set(id, timer);
     this.options.onError(error);
   }

@@ -1,11 +1,11 @@
 import { utf8fromStringLoose as encodeUtf8 } from '@exodus/bytes/utf8.js';
 import JSZip from 'jszip';
 
-import { createDirective } from '../../chart';
 import { formatKey } from '../../chords';
 import { UniqueTitles } from '../../import/uniqueTitles';
 import { sanitizeFileName } from '../../library/fileName';
 import { MAX_ARCHIVE_BYTES } from '../../library/limits';
+import { formatMetadataLines } from '../metadataLines';
 import {
   type ArchivedAttachment,
   type ArchivedSong,
@@ -67,7 +67,11 @@ class ArchiveWriter {
     const { body, ...fields } = song;
     const songName = this.songNames.reserveTitle(sanitizeFileName(song.title));
     const path = `songs/${songName}.cho`;
-    const header = formatHeaderLines(song);
+    // The header serves other apps. Import reads these fields from the manifest.
+    const header = formatMetadataLines(
+      song,
+      song.originalKey && formatKey(song.originalKey, song.notation),
+    );
     this.zip.file(path, encodeUtf8([...header, body].join('\n')));
     const attachments = await this.addAttachments(song, `attachments/${songName}`);
     return { ...fields, path, headerLineCount: header.length, attachments };
@@ -108,20 +112,4 @@ class ArchiveWriter {
     }
     return records;
   }
-}
-
-/** The header serves other apps. Import reads these fields from the manifest. */
-function formatHeaderLines(song: SnapshotSong): string[] {
-  const fields: [string, string | number | null][] = [
-    ['title', song.title],
-    ['artist', song.artist],
-    ['key', song.originalKey && formatKey(song.originalKey, song.notation)],
-    ['tempo', song.tempo],
-    ['time', song.timeSig],
-    ['duration', song.durationSeconds],
-    ...song.tags.map((tag): [string, string] => ['tag', tag]),
-  ];
-  return fields
-    .filter(([, value]) => value)
-    .map(([name, value]) => createDirective(name, String(value).replace(/\s+/g, ' ')).text);
 }
