@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { findLinePosition, findTopLineIndex } from './linePositions';
+import { findLinePosition } from './linePositions';
 import { createLayout, WAYFARING_STRANGER } from './test/fixtures';
 
 const SECOND_VERSE_INDEX = 12;
@@ -22,21 +22,5 @@ describe('findLinePosition', () => {
       pageIndex: 1,
       y: layout.pages[1].rows.at(-1).y,
     });
-  });
-});
-
-describe('findTopLineIndex', () => {
-  it('returns the first line of a page', () => {
-    const layout = createLayout(WAYFARING_STRANGER, { mode: 'paged' });
-    expect(findTopLineIndex(layout, 1)).toBe(SECOND_VERSE_INDEX);
-  });
-
-  it('returns the line that the chart is scrolled to', () => {
-    const layout = createLayout(WAYFARING_STRANGER);
-    expect(findTopLineIndex(layout, 0, findLinePosition(layout, 9).y)).toBe(9);
-  });
-
-  it('returns 0 for an empty song', () => {
-    expect(findTopLineIndex(createLayout(''), 0)).toBe(0);
   });
 });

@@ -31,12 +31,6 @@ export const IS_ENTRY_VISIBLE = and(
   isNull(setlistEntries.deletedAt),
 );
 
-/** Returns `null` for an entry that was removed. */
-export async function findEntry({ orm }: Reader, id: string): Promise<SetlistEntry | null> {
-  const condition = and(eq(setlistEntries.id, id), isNull(setlistEntries.deletedAt));
-  return (await orm.select().from(setlistEntries).where(condition).get()) ?? null;
-}
-
 /** Returns the visible entries in playing order. */
 export function listEntries({ orm }: Reader, setlistId: string): Promise<EntryWithSong[]> {
   return orm
