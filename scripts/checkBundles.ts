@@ -3,9 +3,18 @@ import { globSync, readFileSync } from 'node:fs';
 
 const TOOLING_PATH_PATTERN = /\/(dev|test|e2e)\/|\.test\.tsx?$/;
 
+/** A DOM component's bundle has an index map, with one section per module. */
+type SourceMap = { sources: string[] } | { sections: { map: SourceMap }[] };
+
+function listSources(map: SourceMap): string[] {
+  return 'sources' in map
+    ? map.sources
+    : map.sections.flatMap((section) => listSources(section.map));
+}
+
 const [exportDirectory] = process.argv.slice(2);
 const projectSources = globSync(`${exportDirectory}/**/*.map`)
-  .flatMap((mapPath): string[] => JSON.parse(readFileSync(mapPath, 'utf8')).sources)
+  .flatMap((mapPath) => listSources(JSON.parse(readFileSync(mapPath, 'utf8'))))
   .filter((source) => !source.includes('node_modules/'));
 const toolingSources = projectSources.filter((source) => TOOLING_PATH_PATTERN.test(source));
 
