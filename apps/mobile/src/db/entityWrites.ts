@@ -3,6 +3,7 @@ import { chunk, groupBy, isUndefined, omit, omitBy } from 'es-toolkit';
 
 import type { Transaction } from './database';
 import { type DerivedSongColumn, deriveSongColumns } from './derivedColumns';
+import { insertRows } from './insertRows';
 import { sanitizeFields } from './sanitizeFields';
 import { ENTITY_TABLES, type EntityType, outbox, syncState } from './schema';
 
@@ -55,9 +56,7 @@ export async function insertEntities<Type extends EntityType>(
     id: entityId,
     libraryId,
   }));
-  for (const batch of chunk(rows, MAX_ROWS_PER_STATEMENT)) {
-    await transaction.orm.insert(getTable(entityType)).values(batch);
-  }
+  await insertRows(transaction, getTable(entityType), rows);
   await appendToOutbox(transaction, changes);
   return rows.map((row) => row.id);
 }
@@ -185,7 +184,5 @@ async function appendToOutbox(
       fields: omitBy(omit(change.fields, UNSENT_FIELDS), isUndefined),
     }))
     .filter((change) => Object.keys(change.fields).length > 0);
-  for (const batch of chunk(rows, MAX_ROWS_PER_STATEMENT)) {
-    await transaction.orm.insert(outbox).values(batch);
-  }
+  await insertRows(transaction, outbox, rows);
 }

@@ -1,8 +1,7 @@
 import type { ImportFailure } from '@standlight/core/import';
-import { chunk } from 'es-toolkit';
 
 import type { Reader, Transaction } from '../database';
-import { MAX_ROWS_PER_STATEMENT } from '../entityWrites';
+import { insertRows } from '../insertRows';
 import {
   importedEntities,
   type ImportedEntity,
@@ -41,21 +40,17 @@ export async function deleteImportJob({ orm }: Transaction): Promise<void> {
 }
 
 export async function recordImportedEntities(
-  { orm }: Transaction,
+  transaction: Transaction,
   entityType: ImportedEntity['entityType'],
   ids: string[],
 ): Promise<void> {
   const rows = ids.map((id) => ({ id, entityType }));
-  for (const batch of chunk(rows, MAX_ROWS_PER_STATEMENT)) {
-    await orm.insert(importedEntities).values(batch);
-  }
+  await insertRows(transaction, importedEntities, rows);
 }
 
 export async function recordImportFailures(
-  { orm }: Transaction,
+  transaction: Transaction,
   failures: ImportFailure[],
 ): Promise<void> {
-  for (const batch of chunk(failures, MAX_ROWS_PER_STATEMENT)) {
-    await orm.insert(importFailures).values(batch);
-  }
+  await insertRows(transaction, importFailures, failures);
 }

@@ -12,10 +12,10 @@ import {
 } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { alias } from 'drizzle-orm/sqlite-core';
-import { chunk } from 'es-toolkit';
 
 import type { Reader, Transaction } from '../database';
-import { getTable, MAX_ROWS_PER_STATEMENT } from '../entityWrites';
+import { getTable } from '../entityWrites';
+import { insertRows } from '../insertRows';
 import {
   annotations,
   type Attachment,
@@ -42,7 +42,7 @@ export async function findEntity(
 
 /** All `rows` have the same columns. Other columns of a stored row keep their values. */
 export async function upsertSyncedRows(
-  { orm }: Transaction,
+  transaction: Transaction,
   entityType: EntityType,
   rows: SyncedRow[],
 ): Promise<void> {
@@ -50,12 +50,10 @@ export async function upsertSyncedRows(
   const assignments = Object.keys(rows[0] ?? {})
     .filter((name) => name !== 'id' && name in getTableColumns(table))
     .map((name) => [name, sql`excluded.${sql.identifier(toSnakeCase(name))}`]);
-  for (const batch of chunk(rows, MAX_ROWS_PER_STATEMENT)) {
-    await orm
-      .insert(table)
-      .values(batch)
-      .onConflictDoUpdate({ target: table.id, set: Object.fromEntries(assignments) });
-  }
+  await insertRows(transaction, table, rows, {
+    target: table.id,
+    set: Object.fromEntries(assignments),
+  });
 }
 
 /** Returns the ids in the library; with `candidateIds`, only those among them. */
