@@ -8,7 +8,7 @@ import type { Session } from '@/api/types';
 export const WEB_DIRECTORY = path.resolve(process.env.WEB_DIRECTORY ?? 'apps/mobile/dist/web');
 
 export const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
-export const PHONE_VIEWPORT = { width: 390, height: 844 };
+const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const TABLET_VIEWPORT = { width: 1180, height: 820 };
 
 export function getLaunchOptions(): LaunchOptions {

@@ -5,7 +5,7 @@ import PostalMime from 'postal-mime';
 
 import { retryUntilSuccess } from './retryUntilSuccess';
 
-export interface ReceivedMail {
+interface ReceivedMail {
   link: string | undefined;
   code: string | undefined;
 }

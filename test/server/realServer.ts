@@ -14,7 +14,7 @@ import { retryUntilSuccess } from './retryUntilSuccess';
 /** npm runs its scripts in the repository's root. */
 const SERVER_DIRECTORY = path.resolve('server');
 
-export interface ApiProcess {
+interface ApiProcess {
   url: string;
   /** Sends SIGKILL. */
   killProcess: () => Promise<void>;

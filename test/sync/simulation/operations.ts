@@ -12,7 +12,7 @@ import type { EntityType, Song } from '@/db/schema';
 
 import type { Fault, SimulatedDevice } from './simulatedDevice';
 
-export interface Step {
+interface Step {
   device: SimulatedDevice;
   /** Unique in the run. */
   text: string;

@@ -5,7 +5,7 @@ import { createStyles, DISABLED_OPACITY, PRESSED_OPACITY, radius, size, spacing 
 
 import { Text } from './Text';
 
-export interface SegmentOption<Value> {
+interface SegmentOption<Value> {
   value: Value;
   label: string;
 }

@@ -1,4 +1,4 @@
-export type SqlValue = string | number | null | Uint8Array;
+type SqlValue = string | number | null | Uint8Array;
 
 export interface SqlConnection {
   /** Runs one statement and returns its rows as arrays of column values. */

@@ -7,7 +7,7 @@ import type { Transaction } from './database';
 import { useDatabase } from './DatabaseContext';
 import { describeWriteError } from './describeWriteError';
 
-export type WriteResult<Value> = { isSaved: true; value: Value } | { isSaved: false };
+type WriteResult<Value> = { isSaved: true; value: Value } | { isSaved: false };
 
 export type RunWrite = <Value>(
   runWrites: (transaction: Transaction) => Promise<Value>,

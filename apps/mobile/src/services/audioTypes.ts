@@ -1,4 +1,4 @@
-export interface AudioLoop {
+interface AudioLoop {
   /** The playback position within the track. It is 0 until sound starts. */
   getPositionMs: () => number;
   stopLoop: () => void;

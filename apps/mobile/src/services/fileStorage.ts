@@ -7,7 +7,7 @@ function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
-export function getStoredFile(path: string): File {
+function getStoredFile(path: string): File {
   return new File(Paths.document, path);
 }
 

@@ -1,6 +1,6 @@
 import type { Size } from '@standlight/core';
 
-export interface OutgoingFile {
+interface OutgoingFile {
   /** With its extension. Characters that a file system refuses are replaced. */
   fileName: string;
   bytes: Uint8Array;

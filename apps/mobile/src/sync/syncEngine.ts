@@ -13,7 +13,7 @@ import { pullChanges, type PullProgress } from './pull';
 import { pushChanges } from './push';
 
 /** Routine cycles stay `online`. `syncing` is a start, a retry or a pull of several pages. */
-export type SyncPhase = 'online' | 'syncing' | 'offline' | 'failed';
+type SyncPhase = 'online' | 'syncing' | 'offline' | 'failed';
 
 export interface SyncStatus {
   phase: SyncPhase;

@@ -21,7 +21,7 @@ export interface ChordSpelling {
 export type ChordQuality = 'major' | 'minor' | 'diminished';
 
 /** Bounds the cost of matching a symbol. */
-export const MAX_CHORD_LENGTH = 32;
+const MAX_CHORD_LENGTH = 32;
 
 const ACCIDENTAL = '##|bb|[#b♯♭]|sharp|flat';
 const SYLLABLE =

@@ -2,7 +2,7 @@ import type { Size } from '../layout';
 
 // All sizes are in points.
 export const A4_SIZE: Size = { width: 595, height: 842 };
-export const LETTER_SIZE: Size = { width: 612, height: 792 };
+const LETTER_SIZE: Size = { width: 612, height: 792 };
 export const PAGE_MARGIN = 45;
 
 const LETTER_REGION_CODES = new Set('BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' '));

@@ -3,7 +3,7 @@ import { Platform, StyleSheet, type TextStyle, type ViewStyle } from 'react-nati
 
 import { COLORS_BY_SCHEME, type ColorScheme, fontFamily } from '@/theme';
 
-export type SegmentStyles = Record<'chord' | 'sign' | 'lyric', TextStyle>;
+type SegmentStyles = Record<'chord' | 'sign' | 'lyric', TextStyle>;
 
 export interface ChartStyles {
   leftToRight: SegmentStyles;

@@ -9,13 +9,13 @@ interface Transfer {
   signal: AbortSignal;
 }
 
-export interface Upload extends Transfer {
+interface Upload extends Transfer {
   method: 'POST' | 'PUT';
   /** On iOS, a background upload continues while the app is suspended, and waits for a network. */
   sessionType: 'background' | 'foreground';
 }
 
-export interface Download extends Transfer {
+interface Download extends Transfer {
   sizeBytes: number;
 }
 

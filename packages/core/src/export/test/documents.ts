@@ -4,7 +4,7 @@ import type { ExportDocument, ExportSong } from '../types';
 export const SWEDISH_LINE = '[G]Blå sjö och gröna [C]ängar där vi går på vä[D]gen hem';
 export const UNSAFE_TITLE = '<script>alert("1")</script> & {key: C}\n\u0000\u000b\ud800';
 
-export const BODY = `{copyright: 2026 Harbor Songs}
+const BODY = `{copyright: 2026 Harbor Songs}
 {meta: ccli 1234567}
 {start_of_verse: Verse 1}
 ${SWEDISH_LINE}

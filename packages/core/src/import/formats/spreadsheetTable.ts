@@ -25,7 +25,7 @@ const HEADINGS_BY_COLUMN = {
   date: 'date gigdate eventdate datum fecha',
 };
 
-export type ColumnName = keyof typeof HEADINGS_BY_COLUMN;
+type ColumnName = keyof typeof HEADINGS_BY_COLUMN;
 export type TableRow = Partial<Record<ColumnName, string>>;
 
 export interface Table {

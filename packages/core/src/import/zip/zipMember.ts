@@ -6,7 +6,7 @@ import { getBaseName } from '../fileNames';
 import { assertFileSize, ImportError } from '../importError';
 import type { ImportFile, ImportPlatform } from '../importResult';
 
-export interface InflatedMember {
+interface InflatedMember {
   bytes: Uint8Array;
   /** Set if `bytes` are incomplete or fail the checksum. */
   damageMessage: string | null;

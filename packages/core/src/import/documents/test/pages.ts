@@ -4,8 +4,8 @@ import { type ParsedSong, parseSongs } from '../../../chart';
 import { listGlyphWidths } from '../glyphWidths';
 import type { DocumentChart, PositionedPage, PositionedWord } from '../types';
 
-export const FONT_SIZE = 12;
-export const LINE_HEIGHT = 14;
+const FONT_SIZE = 12;
+const LINE_HEIGHT = 14;
 
 export function measureWidth(text: string, fontSize = FONT_SIZE): number {
   return sum(listGlyphWidths(text, 'times')) * fontSize;
