@@ -13,6 +13,7 @@ from standlight.auth.service import AuthService
 from standlight.auth.users import find_or_create_user
 from standlight.config import SmtpSettings
 from standlight.database import Base
+from standlight.job_context import JobResources
 from standlight.mail.mailer import SmtpMailer
 from standlight.main import create_app
 from standlight.worker import open_mail_worker
@@ -96,6 +97,16 @@ async def create_user(app, settings):
             )
 
         yield create_signed_in_user
+
+
+@pytest.fixture
+async def user(create_user):
+    return await create_user()
+
+
+@pytest.fixture
+def job_context(app, settings):
+    return {"resources": JobResources(settings, app.state.session_factory, app.state.redis, None)}
 
 
 @pytest.fixture

@@ -12,7 +12,7 @@ from standlight.bands.roster import Roster
 from standlight.database import DatabaseSession
 from standlight.dependencies import AppSettings
 from standlight.files.storage import delete_attachment_files
-from standlight.libraries.access import list_reader_ids, resolve_access
+from standlight.libraries.access import list_reader_ids
 from standlight.libraries.models import Library
 from standlight.realtime.publisher import Publisher
 from standlight.sync.models import Attachment
@@ -35,8 +35,7 @@ class AccountService:
 
     async def delete_account(self) -> None:
         session, user = self.session, self.user
-        transaction = await lock_related_libraries(session, user)
-        access = await resolve_access(session, user)
+        transaction, access = await lock_related_libraries(session, user)
         reader_ids = await list_reader_ids(session, access.band_ids)
         deleted_library_ids = [access.personal_library_id]
         for roster in await list_rosters(session, access.band_ids):

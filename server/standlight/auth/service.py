@@ -41,7 +41,7 @@ class AuthService:
     async def sign_in_with_password(self, email: str, password: str) -> Session:
         user = await find_user(self._session, email)
         is_valid = await verify_password(password, user.password_hash if user else None)
-        if user is None or not is_valid:
+        if user is None or not is_valid or not await self._lock_password(user):
             raise InvalidCredentialsError("email or password is wrong")
         return await self.start_session(user)
 
@@ -88,6 +88,11 @@ class AuthService:
         if user is None:
             raise UnauthorizedError("the session of the access token has ended")
         return user
+
+    async def _lock_password(self, user: User) -> bool:
+        """Block a reset until the commit. Return False if one came after `user` was read."""
+        query = select(User.id).filter_by(id=user.id, password_hash=user.password_hash)
+        return await self._session.scalar(query.with_for_update(read=True)) is not None
 
     def _match_refresh_token(self, refresh_token: str) -> ColumnElement[bool]:
         token_hash = hash_token(refresh_token, self._secret_key)

@@ -21,7 +21,7 @@ from standlight.database import DatabaseSession
 from standlight.dependencies import AppSettings
 from standlight.libraries.models import BandRole, Library, Membership
 from standlight.realtime.publisher import Publisher
-from standlight.sync.transaction import LibraryTransaction, lock_libraries
+from standlight.sync.transaction import LibraryTransaction, lock_with_personal_library
 
 
 async def insert_band(
@@ -52,7 +52,7 @@ class BandService:
     settings: AppSettings
 
     async def create_band(self, name: str) -> BandRecord:
-        transaction = await lock_libraries(self.session, [self.user.library_id])
+        transaction = await lock_with_personal_library(self.session, self.user)
         band = await insert_band(self.session, name, self.user)
         return await self._commit_membership(transaction, band)
 
@@ -102,7 +102,7 @@ class BandService:
 
     async def accept_invite(self, code: str) -> BandRecord:
         roster = await self._get_roster_by_code(code)
-        transaction = await lock_libraries(self.session, [roster.band.id, self.user.library_id])
+        transaction = await lock_with_personal_library(self.session, self.user, [roster.band.id])
         # The code can have been replaced during the wait for the locks.
         roster = await self._get_roster_by_code(code)
         if self.user.id not in roster.user_ids:

@@ -1,6 +1,6 @@
 """The one way to write synced rows, so that each write reaches every device."""
 
-from collections.abc import Collection, Mapping
+from collections.abc import Awaitable, Callable, Collection, Mapping
 from typing import Any
 from uuid import UUID
 
@@ -8,6 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from standlight.auth.models import User
+from standlight.errors import UnauthorizedError
 from standlight.libraries.access import LibraryAccess, list_reader_ids, resolve_access
 from standlight.libraries.models import Library
 from standlight.realtime.publisher import MessagePublisher
@@ -15,6 +16,8 @@ from standlight.realtime.schemas import LibraryChangedMessage
 from standlight.sync.entity_types import ENTITY_TYPE_BY_MODEL, ENTITY_TYPES
 from standlight.sync.models import Entity, Removal, Setlist, Song
 from standlight.sync.queries import get_server_time
+
+LibraryIdLister = Callable[[AsyncSession, LibraryAccess], Awaitable[set[UUID]]]
 
 
 class LibraryTransaction:
@@ -25,6 +28,9 @@ class LibraryTransaction:
         self.server_time = server_time
         self._library_by_id = {library.id: library for library in libraries}
         self._changed_library_ids: set[UUID] = set()
+
+    def is_locked(self, library_id: UUID) -> bool:
+        return library_id in self._library_by_id
 
     def write_fields(
         self, row: Entity, values: Mapping[str, Any], timestamp: int | None = None
@@ -100,14 +106,32 @@ async def lock_libraries(
     return LibraryTransaction(session, list(libraries), await get_server_time(session))
 
 
+async def lock_with_personal_library(
+    session: AsyncSession, user: User, library_ids: Collection[UUID] = ()
+) -> LibraryTransaction:
+    """Lock `library_ids` and the library of `user`, whose account then exists until the commit."""
+    transaction = await lock_libraries(session, {user.library_id, *library_ids})
+    if not transaction.is_locked(user.library_id):
+        raise UnauthorizedError("the account was deleted during the request")
+    return transaction
+
+
+async def _list_readable_library_ids(_session: AsyncSession, access: LibraryAccess) -> set[UUID]:
+    return set(access.library_ids)
+
+
 async def lock_user_libraries(
-    session: AsyncSession, user: User
+    session: AsyncSession,
+    user: User,
+    list_library_ids: LibraryIdLister = _list_readable_library_ids,
 ) -> tuple[LibraryTransaction, LibraryAccess]:
     """Lock all libraries of `user`, and return the access that holds until the commit."""
-    access = await resolve_access(session, user)
+    library_ids = await list_library_ids(session, await resolve_access(session, user))
     while True:
-        transaction = await lock_libraries(session, access.library_ids)
-        # A membership can have changed during the wait for the locks.
-        previous_access, access = access, await resolve_access(session, user)
-        if access == previous_access:
+        transaction = await lock_with_personal_library(session, user, library_ids)
+        access = await resolve_access(session, user)
+        locked_ids, library_ids = library_ids, await list_library_ids(session, access)
+        if library_ids <= locked_ids:
             return transaction, access
+        # Someone joined a band during the wait. Releasing the locks preserves the lock order.
+        await session.commit()

@@ -5,17 +5,11 @@ from sqlalchemy import func, select, update
 
 from standlight.auth.jobs import purge_expired_tokens
 from standlight.auth.models import Challenge, DeviceSession
-from standlight.job_context import JobResources
 from tests.auth.conftest import EMAIL
 
 
 def count_rows(session, model):
     return session.scalar(select(func.count()).select_from(model))
-
-
-@pytest.fixture
-def job_context(app, settings):
-    return {"resources": JobResources(settings, app.state.session_factory, app.state.redis, None)}
 
 
 @pytest.mark.parametrize("model", [Challenge, DeviceSession])

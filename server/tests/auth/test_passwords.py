@@ -1,6 +1,11 @@
-import pytest
+import asyncio
 
+import pytest
+from sqlalchemy import update
+
+from standlight.auth.models import User
 from tests.auth.conftest import EMAIL
+from tests.support.locks import wait_until_lock_is_awaited
 
 PASSWORD = "open g tuning"
 
@@ -40,6 +45,17 @@ async def test_reset_ends_other_sessions(client, tokens, set_password):
     response = await client.post("/auth/refresh", json={"refreshToken": tokens["refreshToken"]})
 
     assert response.status_code == 401
+
+
+async def test_previous_password_is_refused_during_a_reset(client, session, set_password):
+    await set_password(PASSWORD)
+    await session.execute(update(User).values(password_hash=None))
+    request = asyncio.create_task(sign_in(client, PASSWORD))
+    await wait_until_lock_is_awaited(session)
+
+    await session.commit()
+
+    assert (await request).status_code == 401
 
 
 async def test_sign_in_code_cannot_set_a_password(set_password):

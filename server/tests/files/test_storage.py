@@ -1,8 +1,6 @@
 import os
 from uuid import UUID, uuid4
 
-import pytest
-
 from standlight.files.jobs import sweep_orphaned_files
 from standlight.files.storage import (
     copy_attachment_file,
@@ -10,14 +8,8 @@ from standlight.files.storage import (
     get_attachment_directory,
     get_attachment_path,
 )
-from standlight.job_context import JobResources
 from standlight.sync.models import Attachment
 from tests.support.files import PDF_BYTES, list_file_names, upload_file
-
-
-@pytest.fixture
-def job_context(app, settings):
-    return {"resources": JobResources(settings, app.state.session_factory, app.state.redis, None)}
 
 
 def write_file(settings, name, *, is_old):

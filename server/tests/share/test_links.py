@@ -12,11 +12,6 @@ TRASH_FIELDS = {"deletedAt": 1}
 
 
 @pytest.fixture
-async def user(create_user):
-    return await create_user()
-
-
-@pytest.fixture
 async def ids(user):
     song_id = await create_entity(user, "song", SONG_FIELDS | {"tags": ["private"]})
     setlist_id = await create_entity(user, "setlist", {"name": "Friday"})

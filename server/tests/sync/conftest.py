@@ -3,11 +3,6 @@ from sqlalchemy import Engine, event
 
 
 @pytest.fixture
-async def user(create_user):
-    return await create_user()
-
-
-@pytest.fixture
 def count_queries():
     """Returns a function that awaits a request and returns the number of its SQL statements."""
 

@@ -3,12 +3,13 @@ from dataclasses import dataclass
 from uuid import UUID
 
 import pytest
-from sqlalchemy import delete, text
+from sqlalchemy import delete
 
 from standlight.libraries.models import Membership
 from standlight.sync.models import Setlist, Song
 from standlight.sync.transaction import lock_libraries
 from tests.conftest import SignedInUser
+from tests.support.locks import wait_until_lock_is_awaited
 from tests.support.sync import (
     build_creation,
     create_band_library,
@@ -46,16 +47,6 @@ async def move_entity(session, model, entity_id, source_library_id, target_libra
 async def remove_member(session, user):
     await session.execute(delete(Membership).where(Membership.user_id == UUID(user.id)))
     await session.commit()
-
-
-async def wait_until_lock_is_awaited(session):
-    query = text(
-        "SELECT count(*) FROM pg_locks"
-        " WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-    )
-    async with asyncio.timeout(30):
-        while not await session.scalar(query):  # noqa: ASYNC110  # PostgreSQL has no such event.
-            await asyncio.sleep(0.01)
 
 
 async def test_a_pull_lists_the_libraries_with_roles(band):

@@ -1,7 +1,6 @@
 import pytest
 from sqlalchemy import func, select, update
 
-from standlight.job_context import JobResources
 from standlight.sync.entity_types import ENTITY_TYPE_BY_MODEL
 from standlight.sync.jobs import purge_trash
 from standlight.sync.models import SongRevision
@@ -19,14 +18,13 @@ from tests.support.sync import (
 
 
 @pytest.fixture
-def purge_after_days(app, settings, session):
+def purge_after_days(job_context, session):
     async def run_purge(day_count):
         for model in ENTITY_TYPE_BY_MODEL:
             received_at = model.received_at - day_count * DAY_MS
             await session.execute(update(model).values(received_at=received_at))
         await session.commit()
-        resources = JobResources(settings, app.state.session_factory, app.state.redis, mailer=None)
-        await purge_trash({"resources": resources})
+        await purge_trash(job_context)
 
     return run_purge
 
