@@ -9,10 +9,13 @@ from fastapi.responses import JSONResponse
 from redis.exceptions import RedisError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from starlette.requests import ClientDisconnect
 
 from standlight.schemas import Schema
 
 logger = logging.getLogger(__name__)
+
+OUTAGE_ERRORS = (OperationalError, PoolTimeoutError, RedisError)
 
 
 class ErrorResponse(Schema):
@@ -81,11 +84,16 @@ def add_error_handlers(app: FastAPI) -> None:
         location = ".".join(str(part) for part in detail["loc"])
         return InvalidRequestError(f"{location}: {detail['msg']}").create_response()
 
-    @app.exception_handler(OperationalError)
-    @app.exception_handler(PoolTimeoutError)
-    @app.exception_handler(RedisError)
+    # Raised by a route that streams its body.
+    @app.exception_handler(ClientDisconnect)
+    async def handle_disconnect(_request: Request, _error: ClientDisconnect) -> JSONResponse:
+        return InvalidRequestError("the client disconnected during the upload").create_response()
+
     async def handle_outage(_request: Request, error: Exception) -> JSONResponse:
         service_name = "Redis" if isinstance(error, RedisError) else "PostgreSQL"
         logger.error("%s is unavailable: %s", service_name, error)
         outage = UnavailableError(f"{service_name} is unavailable", {"Retry-After": "5"})
         return outage.create_response()
+
+    for error_type in OUTAGE_ERRORS:
+        app.add_exception_handler(error_type, handle_outage)

@@ -5,6 +5,10 @@ from typing import Annotated
 from pydantic import BaseModel, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
 
+# OpenAPI for a body of raw bytes, which FastAPI cannot derive from a route's signature.
+BINARY_CONTENT = {"application/octet-stream": {"schema": {"type": "string", "format": "binary"}}}
+BINARY_REQUEST_BODY = {"requestBody": {"required": True, "content": BINARY_CONTENT}}
+
 # One line of text without control characters.
 DisplayName = Annotated[
     str,

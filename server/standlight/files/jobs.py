@@ -1,14 +1,11 @@
 """The daily sweep of files that belong to no attachment."""
 
-import time
-from contextlib import suppress
 from datetime import timedelta
-from pathlib import Path
 
 from anyio import to_thread
 from sqlalchemy import select
 
-from standlight.files.storage import get_attachment_directory
+from standlight.files.storage import delete_stale_files, get_attachment_directory
 from standlight.job_context import JobContext, get_job_resources
 from standlight.sync.models import Attachment
 
@@ -23,13 +20,4 @@ async def sweep_orphaned_files(ctx: JobContext) -> None:
         attachment_ids = await session.stream_scalars(select(Attachment.id))
         referenced_names = {str(attachment_id) async for attachment_id in attachment_ids}
     directory = get_attachment_directory(resources.settings)
-    await to_thread.run_sync(_delete_other_files, directory, referenced_names)
-
-
-def _delete_other_files(directory: Path, referenced_names: set[str]) -> None:
-    cutoff_time = time.time() - MIN_ORPHAN_AGE.total_seconds()
-    for path in directory.glob("*"):
-        # An upload can rename its partial file during the sweep.
-        with suppress(FileNotFoundError):
-            if path.name not in referenced_names and path.stat().st_mtime < cutoff_time:
-                path.unlink()
+    await to_thread.run_sync(delete_stale_files, directory, MIN_ORPHAN_AGE, referenced_names)

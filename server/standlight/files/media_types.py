@@ -26,7 +26,10 @@ FILE_TYPES = [
 
 async def detect_file_type(path: Path) -> FileType | None:
     async with aiofiles.open(path, "rb") as file:
-        header = await file.read(HEADER_BYTES)
+        return match_file_type(await file.read(HEADER_BYTES))
+
+
+def match_file_type(header: bytes) -> FileType | None:
     for file_type in FILE_TYPES:
         if re.search(file_type.signature, header, re.DOTALL):
             return file_type

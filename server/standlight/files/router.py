@@ -2,7 +2,6 @@ from uuid import UUID
 
 from fastapi import APIRouter, Request
 from fastapi.responses import FileResponse
-from starlette.requests import ClientDisconnect
 
 from standlight.auth.dependencies import CurrentUser
 from standlight.database import DatabaseSession
@@ -15,12 +14,12 @@ from standlight.files.errors import (
 )
 from standlight.files.service import get_stored_file, store_upload
 from standlight.realtime.publisher import Publisher
+from standlight.schemas import BINARY_CONTENT, BINARY_REQUEST_BODY
 from standlight.sync.errors import EntityNotFoundError
 from standlight.sync.fields import MAX_ATTACHMENT_BYTES
 
 router = APIRouter(tags=["files"])
 
-BINARY_CONTENT = {"application/octet-stream": {"schema": {"type": "string", "format": "binary"}}}
 # The web app has the same origin, so a browser must never interpret a user's file.
 DOWNLOAD_HEADERS = {
     "Cache-Control": "private, no-store",
@@ -33,7 +32,7 @@ DOWNLOAD_HEADERS = {
     "/files/{attachment_id}",
     status_code=204,
     max_body_size=MAX_ATTACHMENT_BYTES,
-    openapi_extra={"requestBody": {"required": True, "content": BINARY_CONTENT}},
+    openapi_extra=BINARY_REQUEST_BODY,
     responses=declare_errors(
         UnauthorizedError,
         EntityNotFoundError,
@@ -51,10 +50,7 @@ async def upload_file(
     settings: AppSettings,
 ) -> None:
     """Store the body as the file of a synced attachment, whose kind and size it must have."""
-    try:
-        await store_upload(session, publisher, settings, user, attachment_id, request.stream())
-    except ClientDisconnect as error:
-        raise FileSizeMismatchError("the client disconnected during the upload") from error
+    await store_upload(session, publisher, settings, user, attachment_id, request.stream())
 
 
 @router.get(

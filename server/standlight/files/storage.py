@@ -1,8 +1,10 @@
 """Attachment files on disk. A file is named by its attachment's id, and is always complete."""
 
 import os
-from collections.abc import AsyncIterable, AsyncIterator, Iterable
+import time
+from collections.abc import AsyncIterable, AsyncIterator, Container, Iterable
 from contextlib import asynccontextmanager, suppress
+from datetime import timedelta
 from pathlib import Path
 from uuid import UUID, uuid4
 
@@ -64,6 +66,17 @@ async def delete_attachment_files(settings: Settings, attachment_ids: Iterable[U
     for attachment_id in attachment_ids:
         with suppress(FileNotFoundError):
             await aiofiles.os.remove(get_attachment_path(settings, attachment_id))
+
+
+def delete_stale_files(
+    directory: Path, min_age: timedelta, kept_names: Container[str] = ()
+) -> None:
+    cutoff_time = time.time() - min_age.total_seconds()
+    for path in directory.glob("*"):
+        # A request can rename or delete its temporary file during the sweep.
+        with suppress(FileNotFoundError):
+            if path.name not in kept_names and path.stat().st_mtime < cutoff_time:
+                path.unlink()
 
 
 async def _read_chunks(path: Path) -> AsyncIterator[bytes]:

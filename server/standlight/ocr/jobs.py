@@ -1,14 +1,15 @@
 """The consumer of the OCR queue. It has job slots of its own, so OCR never delays mail."""
 
 import asyncio
-import time
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager, suppress
+from contextlib import asynccontextmanager
+from datetime import timedelta
 from pathlib import Path
 
 from arq import Worker, cron, func
 
 from standlight.config import Settings
+from standlight.files.storage import delete_stale_files
 from standlight.job_context import JobContext
 from standlight.ocr.recognition import recognize_file
 from standlight.ocr.schemas import Recognition
@@ -24,7 +25,7 @@ from standlight.redis import create_redis
 
 MAX_CONCURRENT_JOBS = 2
 RESULT_RETENTION_SECONDS = 10
-MAX_UPLOAD_AGE_SECONDS = 3600
+MAX_UPLOAD_AGE = timedelta(hours=1)
 
 
 @asynccontextmanager
@@ -53,11 +54,4 @@ async def run_recognition(ctx: JobContext, path: Path) -> Recognition:
 
 async def purge_uploads(ctx: JobContext) -> None:
     """Delete the temporary files of API processes that were killed during a request."""
-    await asyncio.to_thread(_delete_stale_files, ctx["upload_directory"])
-
-
-def _delete_stale_files(directory: Path) -> None:
-    for path in directory.glob("*"):
-        with suppress(FileNotFoundError):
-            if time.time() - path.stat().st_mtime > MAX_UPLOAD_AGE_SECONDS:
-                path.unlink()
+    await asyncio.to_thread(delete_stale_files, ctx["upload_directory"], MAX_UPLOAD_AGE)

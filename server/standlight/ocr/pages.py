@@ -8,6 +8,7 @@ import pypdfium2
 from PIL import Image, ImageOps, UnidentifiedImageError
 from pypdfium2.raw import FPDF_PAGEOBJ_IMAGE
 
+from standlight.files.media_types import HEADER_BYTES, match_file_type
 from standlight.ocr.errors import (
     ImageTooLargeError,
     TooManyPagesError,
@@ -20,8 +21,6 @@ MAX_PAGE_PIXELS = 50_000_000
 # The long edge of an A4 page at 300 dpi. Tesseract gains nothing from more.
 MAX_EDGE_PIXELS = 3508
 IMAGE_FORMATS = ["JPEG", "PNG", "WEBP", "GIF"]
-# PDF readers accept the signature anywhere in this many leading bytes.
-PDF_HEADER_BYTES = 1024
 PIXEL_LIMIT_MESSAGE = f"a page exceeds {MAX_PAGE_PIXELS} pixels"
 
 
@@ -46,7 +45,8 @@ def decode_pages(path: Path) -> Iterator[Image.Image]:
 
 def _is_pdf(path: Path) -> bool:
     with path.open("rb") as file:
-        return b"%PDF-" in file.read(PDF_HEADER_BYTES)
+        file_type = match_file_type(file.read(HEADER_BYTES))
+    return file_type is not None and file_type.kind == "pdf"
 
 
 def _check_pdf_limits(path: Path) -> None:

@@ -16,21 +16,18 @@ from standlight.ocr.schemas import Recognition
 from standlight.ocr.service import recognize_upload
 from standlight.rate_limit import RateLimit, RateLimiter
 from standlight.redis import RedisClient
+from standlight.schemas import BINARY_REQUEST_BODY
+from standlight.sync.fields import MAX_ATTACHMENT_BYTES
 
 router = APIRouter(tags=["ocr"])
 
-MAX_UPLOAD_BYTES = 50 * 1024 * 1024
 OCR_LIMIT = RateLimit("ocr", per_account="10/minute;200/day", per_address="300/hour")
-BINARY_BODY = {
-    "required": True,
-    "content": {"application/octet-stream": {"schema": {"type": "string", "format": "binary"}}},
-}
 
 
 @router.post(
     "/ocr",
-    max_body_size=MAX_UPLOAD_BYTES,
-    openapi_extra={"requestBody": BINARY_BODY},
+    max_body_size=MAX_ATTACHMENT_BYTES,
+    openapi_extra=BINARY_REQUEST_BODY,
     responses=declare_errors(
         UnauthorizedError,
         BodyTooLargeError,

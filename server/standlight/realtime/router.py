@@ -1,9 +1,6 @@
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, WebSocketException, status
-from redis.exceptions import RedisError
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
-from standlight.errors import UnauthorizedError
+from standlight.errors import OUTAGE_ERRORS, UnauthorizedError
 from standlight.realtime.service import SocketService
 
 router = APIRouter()
@@ -21,5 +18,5 @@ async def serve_socket(websocket: WebSocket) -> None:
         return
     except UnauthorizedError as error:
         raise WebSocketException(UNAUTHORIZED_CLOSE_CODE, error.code) from error
-    except (OperationalError, PoolTimeoutError, RedisError) as error:
+    except OUTAGE_ERRORS as error:
         raise WebSocketException(status.WS_1013_TRY_AGAIN_LATER, "unavailable") from error

@@ -5,10 +5,11 @@ from contextlib import suppress
 import pytest
 from arq.utils import poll
 from PIL import Image
+from starlette.requests import ClientDisconnect
 
 from standlight.ocr import service
 from standlight.ocr.jobs import open_ocr_worker, purge_uploads
-from standlight.ocr.router import MAX_UPLOAD_BYTES
+from standlight.sync.fields import MAX_ATTACHMENT_BYTES
 from tests.ocr.sheets import LYRIC, draw_sheet, encode_image, encode_scan
 
 
@@ -79,6 +80,14 @@ async def test_deletes_the_upload_of_a_cancelled_request(pending_request, upload
     assert list(upload_directory.iterdir()) == []
 
 
+async def test_a_disconnect_during_the_upload_is_no_server_error(post_file):
+    async def stream_until_disconnect():
+        yield b"%PDF-1.7"
+        raise ClientDisconnect
+
+    assert get_refusal(await post_file(stream_until_disconnect())) == (422, "invalid_request")
+
+
 async def test_purges_only_stale_uploads(tmp_path):
     (tmp_path / "recent").touch()
     (tmp_path / "stale").touch()
@@ -100,6 +109,13 @@ async def test_refuses_other_file_types(post_file, content):
     assert get_refusal(await post_file(content)) == (415, "unsupported_file_type")
 
 
+@pytest.mark.usefixtures("ocr_worker")
+async def test_reads_an_image_whose_metadata_has_the_pdf_signature(post_file):
+    response = await post_file(encode_image(draw_sheet(), "JPEG", comment="From %PDF-1.7"))
+
+    assert LYRIC in response.json()["text"]
+
+
 async def test_refuses_a_damaged_pdf(post_file):
     assert get_refusal(await post_file(b"%PDF-1.7 damaged")) == (422, "ocr_unreadable_file")
 
@@ -112,7 +128,7 @@ async def test_refuses_a_truncated_image(post_file):
 
 
 async def test_refuses_more_than_50_megabytes(post_file):
-    assert get_refusal(await post_file(bytes(MAX_UPLOAD_BYTES + 1))) == (413, "body_too_large")
+    assert get_refusal(await post_file(bytes(MAX_ATTACHMENT_BYTES + 1))) == (413, "body_too_large")
 
 
 async def test_refuses_more_than_20_pages(post_file):
