@@ -1,4 +1,4 @@
-import type { FileStorage } from '@/services/fileTypes';
+import type { FileStorage } from '@/services/files/fileTypes';
 import { type PageOptions, PdfError, type PdfService } from '@/services/pdf/pdfTypes';
 
 /** Returns content that only `createFakePdfService` reads. */

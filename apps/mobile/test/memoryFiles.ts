@@ -1,4 +1,4 @@
-import type { FileStorage, PickedFile } from '@/services/fileTypes';
+import type { FileStorage, PickedFile } from '@/services/files/fileTypes';
 
 export function createMemoryFileStorage() {
   const bytesByPath = new Map<string, Uint8Array>();

@@ -5,7 +5,7 @@ import { openSqlite } from '@standlight/core/import/test/openSqlite';
 import { createApiClient } from '@/api/client';
 import { openDatabase } from '@/db/database';
 import { SESSION_STORAGE_KEY } from '@/features/auth/sessionStore';
-import { databaseLock } from '@/services/databaseLock';
+import { databaseLock } from '@/services/sqlite/databaseLock';
 import { createHttpTransfers } from '@/services/transfers/httpTransfers';
 import type { SecureStorage, Services } from '@/services/types';
 import { pullChanges } from '@/sync/pull';

@@ -1,1 +1,1 @@
-export { InviteLinkScreen as default } from '@/features/band/InviteLinkScreen';
+export { InviteLinkScreen as default } from '@/features/band/invites/InviteLinkScreen';

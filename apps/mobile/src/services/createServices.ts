@@ -5,19 +5,19 @@ import { getLocales } from 'expo-localization';
 import { createApiClient } from '@/api/client';
 
 import { createAuthService } from './auth';
-import { databaseFiles } from './databaseFiles';
-import { databaseLock } from './databaseLock';
-import { filePicker } from './filePicker';
-import { fileStorage } from './fileStorage';
+import { filePicker } from './files/filePicker';
+import { fileStorage } from './files/fileStorage';
+import { photos } from './files/photos';
 import { loopPlayer } from './loopPlayer';
 import { network } from './network';
-import { openSqlite } from './openSqlite';
 import { createPdfService } from './pdf/pdfService';
 import { sendPdfRequest } from './pdf/pdfTransport';
-import { photos } from './photos';
-import { printing } from './printing';
 import { secureStorage } from './secureStorage';
-import { sharing } from './sharing';
+import { printing } from './sharing/printing';
+import { sharing } from './sharing/sharing';
+import { databaseFiles } from './sqlite/databaseFiles';
+import { databaseLock } from './sqlite/databaseLock';
+import { openSqlite } from './sqlite/openSqlite';
 import { createFileTransfers } from './transfers/fileTransfers';
 import type { Services } from './types';
 

@@ -5,11 +5,11 @@ import type { DatabaseFiles } from '@/db/connection';
 
 import type { LoopPlayer } from './audioTypes';
 import type { AuthService } from './auth';
-import type { FilePicker, FileStorage, Photos } from './fileTypes';
+import type { FilePicker, FileStorage, Photos } from './files/fileTypes';
 import type { Network } from './networkTypes';
 import type { PdfService } from './pdf/pdfTypes';
 import type { Reporting } from './reporting';
-import type { Printing, Sharing } from './sharingTypes';
+import type { Printing, Sharing } from './sharing/sharingTypes';
 import type { FileTransfers } from './transfers/transferTypes';
 
 export interface SecureStorage {

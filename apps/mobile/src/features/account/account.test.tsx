@@ -7,7 +7,7 @@ import { ApiError } from '@/api/errors';
 import { openDatabase } from '@/db/database';
 import { saveAnnotations } from '@/db/repositories/annotations';
 import { findSong } from '@/db/repositories/songs';
-import { getAccountDirectory } from '@/services/filePaths';
+import { getAccountDirectory } from '@/services/files/filePaths';
 
 import { FAKE_ACCOUNTS, FAKE_CODE, FAKE_PASSWORD } from '../../../dev/fakeAuth';
 

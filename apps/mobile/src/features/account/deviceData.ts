@@ -2,7 +2,7 @@ import { createContext } from 'react';
 
 import { showToast } from '@/components/toast/toastStore';
 import { getDatabaseFileName } from '@/db/database';
-import { getAccountDirectory } from '@/services/filePaths';
+import { getAccountDirectory } from '@/services/files/filePaths';
 import type { Services } from '@/services/types';
 
 /** Its function makes DatabaseProvider remove the account's data once it has closed the database. */

@@ -8,8 +8,8 @@ import {
 
 import type { Database } from '@/db/database';
 import { createAttachment } from '@/db/repositories/attachments';
-import { getAttachmentPath } from '@/services/filePaths';
-import type { Photos, PickedFile } from '@/services/fileTypes';
+import { getAttachmentPath } from '@/services/files/filePaths';
+import type { Photos, PickedFile } from '@/services/files/fileTypes';
 import { PdfError } from '@/services/pdf/pdfTypes';
 import type { Services } from '@/services/types';
 

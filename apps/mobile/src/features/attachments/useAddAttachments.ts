@@ -7,7 +7,7 @@ import { useDialogs } from '@/components/sheets/DialogProvider';
 import { showToast } from '@/components/toast/toastStore';
 import { useDatabase } from '@/db/DatabaseContext';
 import { describeWriteError } from '@/db/describeWriteError';
-import type { PickedFile } from '@/services/fileTypes';
+import type { PickedFile } from '@/services/files/fileTypes';
 import { useServices } from '@/services/ServicesContext';
 
 import { attachFile, RefusedFileError } from './attachFile';

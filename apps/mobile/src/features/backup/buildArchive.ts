@@ -3,7 +3,7 @@ import { createLibraryArchive, type LibraryArchive } from '@standlight/core/expo
 import type { Database } from '@/db/database';
 import { readLibrarySnapshot } from '@/db/repositories/librarySnapshot';
 import { createYielder } from '@/features/import/createYielder';
-import type { FileStorage } from '@/services/fileTypes';
+import type { FileStorage } from '@/services/files/fileTypes';
 
 /** Load this module lazily: it has the zip library. */
 export async function buildArchive(

@@ -16,7 +16,7 @@ import { FollowMeCard } from '@/features/follow/FollowMeCard';
 import { useSyncEngine } from '@/sync/SyncClientsContext';
 
 import { BandHeader } from './BandHeader';
-import { InviteRow } from './InviteRow';
+import { InviteRow } from './invites/InviteRow';
 import { MemberRow } from './MemberRow';
 import { SharedLibrarySection } from './SharedLibrarySection';
 import { useAddBandActions } from './useAddBandActions';

@@ -8,12 +8,12 @@ import { ActionNotice } from '@/components/ActionNotice';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { size, spacing } from '@/theme';
 
-import { ChartTextArea } from './ChartTextArea';
 import { ChordBar } from './ChordBar';
-import { DetailFields } from './DetailFields';
 import { EditorHeader } from './EditorHeader';
 import type { EditorSession } from './editorSession';
-import { MainFields } from './MainFields';
+import { DetailFields } from './fields/DetailFields';
+import { MainFields } from './fields/MainFields';
+import { ChartTextArea } from './textArea/ChartTextArea';
 import { useChartEditor } from './useChartEditor';
 import { useDraftLifecycle } from './useDraftLifecycle';
 import { useSongForm, useSongFormValues } from './useSongForm';

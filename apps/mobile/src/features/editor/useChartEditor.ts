@@ -12,8 +12,8 @@ import { useController } from 'react-hook-form';
 
 import { useWrite } from '@/db/useWrite';
 
-import type { ChartTextAreaHandle } from './ChartTextArea';
 import { preferredFormat } from './editorSession';
+import type { ChartTextAreaHandle } from './textArea/ChartTextArea';
 import { useDebouncedValue } from './useDebouncedValue';
 import type { SongForm } from './useSongForm';
 

@@ -1,6 +1,6 @@
 import type { ExportDocument } from '@standlight/core/export';
 
-import type { PrintJob } from '@/services/sharingTypes';
+import type { PrintJob } from '@/services/sharing/sharingTypes';
 import type { Services } from '@/services/types';
 
 export type ExportKind = 'pdf' | 'word' | 'chordPro' | 'print' | 'stageList';

@@ -21,7 +21,7 @@ import {
   recordImportFailures,
   updateImportJob,
 } from '@/db/repositories/importJobs';
-import { getAttachmentPath } from '@/services/filePaths';
+import { getAttachmentPath } from '@/services/files/filePaths';
 import type { Services } from '@/services/types';
 
 export interface WriterContext extends Pick<Services, 'fileStorage' | 'createId'> {

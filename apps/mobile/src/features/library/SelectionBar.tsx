@@ -14,9 +14,9 @@ import { Text } from '@/components/Text';
 import { hideToast } from '@/components/toast/toastStore';
 import type { SongSummary } from '@/db/repositories/songSummaries';
 import { useAccount } from '@/features/auth/AccountContext';
+import { useShareWithChosenBand } from '@/features/band/sharing/useShareSongs';
 import { useBands } from '@/features/band/useBands';
 import { usePermissions } from '@/features/band/usePermissions';
-import { useShareWithChosenBand } from '@/features/band/useShareSongs';
 import { useAddToSetlist } from '@/features/setlists/useAddToSetlist';
 import { type ColorName, createStyles, DISABLED_OPACITY, radius, size, spacing } from '@/theme';
 

@@ -2,7 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
 import { useExpiredSessionPrompt } from '@/features/auth/useExpiredSessionPrompt';
-import { usePendingInvitePrompt } from '@/features/band/pendingInvite';
+import { usePendingInvitePrompt } from '@/features/band/invites/pendingInvite';
 import { useWidthClass } from '@/theme';
 
 import { Sidebar } from './Sidebar';

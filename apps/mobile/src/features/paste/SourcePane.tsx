@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
 import { InlineError } from '@/components/InlineError';
-import { ChartTextArea } from '@/features/editor/ChartTextArea';
+import { ChartTextArea } from '@/features/editor/textArea/ChartTextArea';
 import { radius, spacing } from '@/theme';
 
 interface SourcePaneProps {

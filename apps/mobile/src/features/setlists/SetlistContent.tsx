@@ -8,9 +8,9 @@ import { useDialogs } from '@/components/sheets/DialogProvider';
 import type { SetlistWithEntries } from '@/db/repositories/setlists';
 import { usePermissions } from '@/features/band/usePermissions';
 
-import { EntryList } from './EntryList';
+import { EntryList } from './entries/EntryList';
+import { SongPickerSheet } from './entries/SongPickerSheet';
 import { SetlistHeader } from './SetlistHeader';
-import { SongPickerSheet } from './SongPickerSheet';
 import { useAppendSongs } from './useAppendSongs';
 
 export function SetlistContent({ setlist }: { setlist: SetlistWithEntries }): ReactNode {

@@ -16,7 +16,7 @@ import { duplicateSetlist, type SetlistFields, updateSetlist } from '@/db/reposi
 import type { Setlist } from '@/db/schema';
 import { useUndoableWrite } from '@/db/useUndoableWrite';
 import { useWrite } from '@/db/useWrite';
-import { SetlistSharingSheet } from '@/features/band/SetlistSharingSheet';
+import { SetlistSharingSheet } from '@/features/band/sharing/SetlistSharingSheet';
 import { useBands } from '@/features/band/useBands';
 import { usePermissions } from '@/features/band/usePermissions';
 

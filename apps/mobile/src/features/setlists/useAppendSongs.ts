@@ -4,8 +4,8 @@ import { deleteEntities } from '@/db/entityWrites';
 import { appendEntries } from '@/db/repositories/setlistEntries';
 import { createSetlist, type SetlistFields } from '@/db/repositories/setlists';
 import { useUndoableWrite } from '@/db/useUndoableWrite';
+import { useOfferSharing } from '@/features/band/sharing/useShareSongs';
 import { useBands } from '@/features/band/useBands';
-import { useOfferSharing } from '@/features/band/useShareSongs';
 
 /** A target without an `id` describes a setlist to create. */
 export type SetlistTarget = SetlistFields & { id?: string; libraryId?: string };

@@ -11,7 +11,7 @@ import { IconButton } from '@/components/IconButton';
 import { useDialogs } from '@/components/sheets/DialogProvider';
 import type { MenuItem } from '@/components/sheets/MenuSheet';
 import type { Song } from '@/db/schema';
-import { SongSharingSheet } from '@/features/band/SongSharingSheet';
+import { SongSharingSheet } from '@/features/band/sharing/SongSharingSheet';
 import { useBands } from '@/features/band/useBands';
 import { usePermissions } from '@/features/band/usePermissions';
 import { useDeleteSongs } from '@/features/library/useDeleteSongs';

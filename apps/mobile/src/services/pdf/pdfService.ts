@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import type { FileStorage } from '../fileTypes';
+import type { FileStorage } from '../files/fileTypes';
 import {
   PdfError,
   type PdfOperation,

@@ -3,7 +3,7 @@ import { DownloadTask, File, Paths, UploadTask } from 'expo-file-system';
 
 import { OfflineError } from '@/api/errors';
 
-import { fileStorage } from '../fileStorage';
+import { fileStorage } from '../files/fileStorage';
 import { createFileTransfers } from './fileTransfers';
 
 const transfers = createFileTransfers(axios.create({ baseURL: 'https://a.test' }), fileStorage);

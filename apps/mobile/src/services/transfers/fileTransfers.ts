@@ -4,8 +4,8 @@ import { File } from 'expo-file-system';
 
 import { OfflineError } from '@/api/errors';
 
-import { writeAtomically } from '../fileStorage';
-import type { FileStorage } from '../fileTypes';
+import { writeAtomically } from '../files/fileStorage';
+import type { FileStorage } from '../files/fileTypes';
 import { assertDownloadSize, createDownloadError } from './downloadErrors';
 import type { FileTransfers } from './transferTypes';
 

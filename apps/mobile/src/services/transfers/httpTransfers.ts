@@ -2,7 +2,7 @@ import type { AxiosInstance } from 'axios';
 
 import { sendHttpRequest } from '@/api/client';
 
-import type { FileStorage } from '../fileTypes';
+import type { FileStorage } from '../files/fileTypes';
 import { assertDownloadSize, createDownloadError } from './downloadErrors';
 import type { FileTransfers } from './transferTypes';
 

@@ -2,7 +2,7 @@ import { type Credentials, readResponse, sendWithAccessToken } from '@/api/clien
 import type { Database } from '@/db/database';
 import { type LocalAttachment, updateTransferState } from '@/db/repositories/attachments';
 import type { Attachment } from '@/db/schema';
-import { getAttachmentPath } from '@/services/filePaths';
+import { getAttachmentPath } from '@/services/files/filePaths';
 import type { FileTransfers } from '@/services/transfers/transferTypes';
 
 export interface TransferContext {

@@ -3,7 +3,7 @@ import { seedSetlist, seedSong } from '@test/fixtures';
 import { createSyncContext, createTestDevice, type TestDevice } from '@test/testDevice';
 
 import { deleteEntities } from '@/db/entityWrites';
-import { getAttachmentPath } from '@/services/filePaths';
+import { getAttachmentPath } from '@/services/files/filePaths';
 
 import { getFakeToken } from '../../../dev/fakeAuth';
 import { SyncEngine } from '../syncEngine';

@@ -1,7 +1,7 @@
 import type { Database } from '@/db/database';
 import { listFileReferences, updateTransferState } from '@/db/repositories/attachments';
-import { getAttachmentDirectory } from '@/services/filePaths';
-import type { FileStorage } from '@/services/fileTypes';
+import { getAttachmentDirectory } from '@/services/files/filePaths';
+import type { FileStorage } from '@/services/files/fileTypes';
 
 /**
  * Deletes the files that no attachment refers to, and marks lost files for another download.

@@ -1,1 +1,1 @@
-export { JoinScreen as default } from '@/features/band/JoinScreen';
+export { JoinScreen as default } from '@/features/band/invites/JoinScreen';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { Band, Song } from '@/db/schema';
-import { useShareSongs } from '@/features/band/useShareSongs';
+import { useShareSongs } from '@/features/band/sharing/useShareSongs';
 
 interface ShareAttempt {
   isPending: boolean;

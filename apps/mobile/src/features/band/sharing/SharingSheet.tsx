@@ -14,8 +14,8 @@ import type { Band } from '@/db/schema';
 import { useAccount } from '@/features/auth/AccountContext';
 import { spacing, useColors } from '@/theme';
 
-import { BandError } from './BandError';
-import { type BandRequest, useBandRequest } from './useBandRequest';
+import { BandError } from '../BandError';
+import { type BandRequest, useBandRequest } from '../useBandRequest';
 
 export interface SharingAction {
   confirmation?: ConfirmOptions;

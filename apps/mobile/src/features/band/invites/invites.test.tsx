@@ -7,7 +7,7 @@ import { router } from 'expo-router';
 
 import type { Schemas } from '@/api/types';
 
-import { FAKE_ACCOUNTS, getFakeToken } from '../../../dev/fakeAuth';
+import { FAKE_ACCOUNTS, getFakeToken } from '../../../../dev/fakeAuth';
 
 const LINK_PATH = '/join/K7QM2XWD';
 const PROMPT = 'Join Tuesday Trio?';

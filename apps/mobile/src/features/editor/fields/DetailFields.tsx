@@ -13,10 +13,10 @@ import type { Song } from '@/db/schema';
 import { useSettings } from '@/features/settings/SettingsProvider';
 import { spacing } from '@/theme';
 
+import type { SongForm } from '../useSongForm';
 import { FolderChip } from './FolderChip';
 import { NotationField } from './NotationField';
 import { TagChips } from './TagChips';
-import type { SongForm } from './useSongForm';
 
 interface DetailFieldsProps {
   form: SongForm;

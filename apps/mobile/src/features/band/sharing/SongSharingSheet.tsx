@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import type { Band, Song } from '@/db/schema';
 import { useAccount } from '@/features/auth/AccountContext';
 
+import { useBands } from '../useBands';
+import { usePermissions } from '../usePermissions';
 import { type SharingAction, SharingSheet } from './SharingSheet';
-import { useBands } from './useBands';
-import { usePermissions } from './usePermissions';
 import { requestSongSharing } from './useShareSongs';
 
 export function SongSharingSheet({

@@ -7,9 +7,9 @@ import { FormField } from '@/components/FormField';
 import { InlineError } from '@/components/InlineError';
 import { spacing } from '@/theme';
 
+import type { SongForm } from '../useSongForm';
 import { KeyField } from './KeyField';
 import { TapTempoButton } from './TapTempoButton';
-import type { SongForm } from './useSongForm';
 
 interface MainFieldsProps {
   form: SongForm;

@@ -9,7 +9,7 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { MenuItem } from '@/components/sheets/MenuSheet';
 import type { EntryWithSong } from '@/db/repositories/setlistEntries';
 
-import { playSetlist } from './setlistRoutes';
+import { playSetlist } from '../setlistRoutes';
 import type { EntryActions } from './useEntryActions';
 
 export interface EntryMenuOptions {

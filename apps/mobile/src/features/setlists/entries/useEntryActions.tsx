@@ -9,8 +9,8 @@ import { useOptimisticWrite } from '@/db/useOptimisticWrite';
 import { useUndoableWrite } from '@/db/useUndoableWrite';
 import { useWrite } from '@/db/useWrite';
 
+import { getSetlistQueryKey } from '../setlistQueries';
 import { EntryKeySheet } from './EntryKeySheet';
-import { getSetlistQueryKey } from './setlistQueries';
 
 export interface EntryActions {
   moveEntry: (fromIndex: number, toIndex: number) => Promise<void>;

@@ -6,7 +6,7 @@ import { Keyboard } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { TagPickerSheet } from '@/features/library/TagPickerSheet';
 
-import type { SongForm } from './useSongForm';
+import type { SongForm } from '../useSongForm';
 
 export function TagChips({ form }: { form: SongForm }): ReactNode {
   const { field } = useController({ control: form.control, name: 'tags' });

@@ -5,8 +5,8 @@ import { useController } from 'react-hook-form';
 
 import { useDialogs } from '@/components/sheets/DialogProvider';
 
+import type { SongForm } from '../useSongForm';
 import { PickerField } from './PickerField';
-import type { SongForm } from './useSongForm';
 
 interface NotationFieldProps {
   form: SongForm;

@@ -9,10 +9,10 @@ import { useDialogs } from '@/components/sheets/DialogProvider';
 import { Text } from '@/components/Text';
 import { createStyles, DRAG_SHADOW, PRESSED_OPACITY, radius, size, spacing } from '@/theme';
 
+import { openEntry } from '../setlistRoutes';
 import { buildEntryMenu, type EntryMenuOptions } from './buildEntryMenu';
 import { describeEntry } from './describeEntry';
 import { DragHandle } from './DragHandle';
-import { openEntry } from './setlistRoutes';
 
 interface EntryRowProps extends EntryMenuOptions {
   isDragged: boolean;

@@ -15,10 +15,10 @@ import { LoadingState } from '@/components/LoadingState';
 import { OpenInAppButton } from '@/components/OpenInAppButton';
 import type { Band } from '@/db/schema';
 
-import { BandError } from './BandError';
+import { BandError } from '../BandError';
+import { describeBandError, useBandRequest } from '../useBandRequest';
+import { useSelectBand } from '../useSelectedBand';
 import { buildInviteQuery } from './inviteQuery';
-import { describeBandError, useBandRequest } from './useBandRequest';
-import { useSelectBand } from './useSelectedBand';
 
 /** Shows the band that `code` belongs to, and asks before joining it. */
 export function InvitePreview({ code }: { code: string }): ReactNode {

@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit';
 
-import type { DatabaseLock } from './types';
+import type { DatabaseLock } from '../types';
 
 const LOCK_NAME = 'standlight-database';
 /** After a reload, the previous page releases the lock within this delay. */

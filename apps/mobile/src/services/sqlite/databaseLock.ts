@@ -1,4 +1,4 @@
-import type { DatabaseLock } from './types';
+import type { DatabaseLock } from '../types';
 
 /** A phone runs one instance of the app, so the lock is never contended. */
 export const databaseLock: DatabaseLock = {

@@ -4,7 +4,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import Share from 'react-native-share';
 
-import { writeBytes } from './chunkedFiles';
+import { writeBytes } from '../files/chunkedFiles';
 import type { Sharing } from './sharingTypes';
 
 export const sharing: Sharing = {

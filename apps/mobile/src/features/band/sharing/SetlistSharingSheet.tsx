@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import type { Band, Setlist } from '@/db/schema';
 import { SYNC_REQUEST_TIMEOUT_MS } from '@/sync/syncContext';
 
+import { useBands } from '../useBands';
+import { usePermissions } from '../usePermissions';
 import { type SharingAction, SharingSheet } from './SharingSheet';
-import { useBands } from './useBands';
-import { usePermissions } from './usePermissions';
 
 interface SetlistSharingSheetProps {
   setlist: Setlist;

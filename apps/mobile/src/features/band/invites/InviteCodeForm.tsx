@@ -12,8 +12,8 @@ import { FormField } from '@/components/FormField';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Text } from '@/components/Text';
 
+import { describeBandError } from '../useBandRequest';
 import { buildInviteQuery } from './inviteQuery';
-import { describeBandError } from './useBandRequest';
 
 const codeSchema = z
   .string()

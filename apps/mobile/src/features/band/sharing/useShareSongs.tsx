@@ -12,9 +12,9 @@ import { listIdsInLibrary } from '@/db/repositories/syncedRows';
 import type { Band } from '@/db/schema';
 import { SYNC_REQUEST_TIMEOUT_MS } from '@/sync/syncContext';
 
-import { describeBandError, useBandRequest } from './useBandRequest';
-import { useBands } from './useBands';
-import { useConfirmedRequest } from './useConfirmedRequest';
+import { describeBandError, useBandRequest } from '../useBandRequest';
+import { useBands } from '../useBands';
+import { useConfirmedRequest } from '../useConfirmedRequest';
 
 /** Resolves to the ids that the songs have in the band, or to `null` if they were not shared. */
 type ShareSongs = (band: Band, songIds: string[]) => Promise<string[] | null>;

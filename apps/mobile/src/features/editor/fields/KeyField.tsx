@@ -12,10 +12,10 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useDialogs } from '@/components/sheets/DialogProvider';
 
+import type { SongForm } from '../useSongForm';
 import { type KeyChangeChoice, KeyChangeSheet } from './KeyChangeSheet';
 import { PickerField } from './PickerField';
 import { SongKeySheet } from './SongKeySheet';
-import type { SongForm } from './useSongForm';
 
 interface KeyFieldProps {
   form: SongForm;

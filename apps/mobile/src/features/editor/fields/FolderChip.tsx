@@ -7,7 +7,7 @@ import { Chip } from '@/components/Chip';
 import { FolderPickerSheet } from '@/features/library/FolderPickerSheet';
 import { useFolderTree } from '@/features/library/useFolderTree';
 
-import type { SongForm } from './useSongForm';
+import type { SongForm } from '../useSongForm';
 
 export function FolderChip({ form }: { form: SongForm }): ReactNode {
   const { field } = useController({ control: form.control, name: 'folderId' });
