@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { createStyles, PRESSED_OPACITY, radius, size, spacing } from '@/theme';
@@ -18,7 +18,7 @@ interface ChipProps {
   accessibilityLabel?: string;
 }
 
-export function Chip({
+export const Chip = memo(function Chip({
   label,
   icon,
   isSelected,
@@ -49,7 +49,7 @@ export function Chip({
       {pill}
     </Pressable>
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   touchTarget: { minHeight: size.touchTarget, justifyContent: 'center' },

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
 import {
@@ -23,7 +23,7 @@ interface IconButtonProps {
   isDisabled?: boolean;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   onPress,
@@ -49,7 +49,7 @@ export function IconButton({
       <Icon icon={icon} color={isPrimary ? 'onAccent' : color} />
     </Pressable>
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   button: {

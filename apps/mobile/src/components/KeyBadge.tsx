@@ -1,5 +1,5 @@
 import Music from 'lucide-react-native/icons/music';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { createStyles, radius, spacing } from '@/theme';
@@ -14,7 +14,11 @@ interface KeyBadgeProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function KeyBadge({ keyName, isHighlighted = false, style }: KeyBadgeProps): ReactNode {
+export const KeyBadge = memo(function KeyBadge({
+  keyName,
+  isHighlighted = false,
+  style,
+}: KeyBadgeProps): ReactNode {
   const styles = useStyles();
   const color = isHighlighted ? 'accent' : 'textPrimary';
   return (
@@ -28,7 +32,7 @@ export function KeyBadge({ keyName, isHighlighted = false, style }: KeyBadgeProp
       )}
     </View>
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   badge: {

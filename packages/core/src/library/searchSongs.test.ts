@@ -27,6 +27,18 @@ describe('searchSongs', () => {
     ]);
   });
 
+  it.each([1, 2, 3])('returns the best %i matches when limited to that count', (maxCount) => {
+    const songs = [
+      createSong('Ferry', { body: 'A road by the river' }),
+      createSong('Lantern', { body: 'Down the river road' }),
+      createSong('River Road'),
+    ];
+
+    const titles = searchSongs(songs, 'river road', maxCount).map(({ song }) => song.title);
+
+    expect(titles).toEqual(['River Road', 'Lantern', 'Ferry'].slice(0, maxCount));
+  });
+
   it('ranks titles, then artists and tags, then lyrics', () => {
     const songs = [
       createSong('Ferry', { body: 'Over the river' }),

@@ -35,8 +35,6 @@ const RANK = {
   key: 3,
   details: 4,
   titleSubstring: 5,
-  lyricPhrase: 6,
-  lyricWords: 7,
 };
 
 /** Thai, Lao, kana and Han are written without spaces between words. */
@@ -52,20 +50,41 @@ export function parseSearchQuery(input: string): SearchQuery | null {
   return words.length > 0 ? { phrase: parseTerm(input.trim()), words } : null;
 }
 
-/** Returns the songs that have every word of `input`, best first and otherwise in their order. */
+/**
+ * Returns the first `maxCount` songs that have every word of `input`, best first and otherwise in
+ * their order. Lyrics rank last, so they are read only until the result is full.
+ */
 export function searchSongs<Song extends SearchableSong>(
   songs: readonly Song[],
   input: string,
+  maxCount = Infinity,
 ): SongMatch<Song>[] {
   const query = parseSearchQuery(input);
-  if (!query) return songs.map((song) => ({ song, isLyricMatch: false }));
+  if (!query) return songs.slice(0, maxCount).map((song) => ({ song, isLyricMatch: false }));
 
   const matchesByRank = Object.values(RANK).map((): SongMatch<Song>[] => []);
+  const remainingSongs: Song[] = [];
   for (const song of songs) {
-    const rank = rankSong(song, query);
-    if (rank !== null) matchesByRank[rank]?.push({ song, isLyricMatch: rank >= RANK.lyricPhrase });
+    const rank = rankMetadata(song, query);
+    if (rank === null) remainingSongs.push(song);
+    else matchesByRank[rank]?.push({ song, isLyricMatch: false });
   }
-  return matchesByRank.flat();
+
+  const matches = matchesByRank.flatMap((rankMatches) => rankMatches.slice(0, maxCount));
+  const separateWordMatches: SongMatch<Song>[] = [];
+  for (const song of remainingSongs) {
+    if (matches.length >= maxCount) break;
+    if (containsTerm(song.searchLyrics, query.phrase) && hasAllWords(song, query)) {
+      matches.push({ song, isLyricMatch: true });
+    } else if (
+      separateWordMatches.length < maxCount &&
+      query.words.length > 1 &&
+      hasAllWords(song, query)
+    ) {
+      separateWordMatches.push({ song, isLyricMatch: true });
+    }
+  }
+  return [...matches, ...separateWordMatches].slice(0, maxCount);
 }
 
 export function containsTerm(normalizedText: string, { text, boundary }: SearchTerm): boolean {
@@ -88,28 +107,31 @@ function parseTerm(input: string): SearchTerm {
   return { text, keyName, boundary: /[#♯♭]/.test(input) ? 'wholeWord' : 'wordStart' };
 }
 
-function rankSong(song: SearchableSong, { phrase, words }: SearchQuery): number | null {
-  const { searchTitle, searchDetails, searchLyrics } = song;
+function hasAllWords(song: SearchableSong, { words }: SearchQuery): boolean {
+  return words.every((word) => isInMetadata(song, word) || containsTerm(song.searchLyrics, word));
+}
+
+function isInMetadata(song: SearchableSong, word: SearchTerm): boolean {
+  return (
+    containsTerm(song.searchTitle, word) ||
+    containsTerm(song.searchDetails, word) ||
+    isKeyName(song, word)
+  );
+}
+
+function isKeyName({ keyName }: SearchableSong, term: SearchTerm): boolean {
+  return keyName?.length === term.keyName.length && keyName.toLowerCase() === term.keyName;
+}
+
+function rankMetadata(song: SearchableSong, { phrase, words }: SearchQuery): number | null {
+  const { searchTitle } = song;
+  if (!words.every((word) => isInMetadata(song, word))) {
+    const isTitleSubstring = phrase.boundary === 'wordStart' && searchTitle.includes(phrase.text);
+    return isTitleSubstring ? RANK.titleSubstring : null;
+  }
   if (words.every((word) => containsTerm(searchTitle, word))) {
     if (searchTitle === phrase.text) return RANK.exactTitle;
     return searchTitle.startsWith(phrase.text) ? RANK.titleStart : RANK.titleWords;
   }
-
-  const keyName = song.keyName?.toLowerCase();
-  if (keyName === phrase.keyName) return RANK.key;
-  const remainingWords = words.filter(
-    (word) =>
-      word.keyName !== keyName &&
-      !containsTerm(searchTitle, word) &&
-      !containsTerm(searchDetails, word),
-  );
-  if (remainingWords.length === 0) return RANK.details;
-  if (phrase.boundary === 'wordStart' && searchTitle.includes(phrase.text)) {
-    return RANK.titleSubstring;
-  }
-
-  if (!remainingWords.every((word) => containsTerm(searchLyrics, word))) return null;
-  return words.length === 1 || containsTerm(searchLyrics, phrase)
-    ? RANK.lyricPhrase
-    : RANK.lyricWords;
+  return isKeyName(song, phrase) ? RANK.key : RANK.details;
 }

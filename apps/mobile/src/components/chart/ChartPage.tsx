@@ -4,7 +4,8 @@ import { View } from 'react-native';
 
 import { createStyles, useScheme } from '@/theme';
 
-import { ChartRow, type ChordPressHandler } from './ChartRow';
+import type { ChordPressHandler } from './chartElementTypes';
+import { ChartRow } from './ChartRow';
 import { getChartStyles, UNMIRRORED_STYLE } from './chartStyles';
 import { isInRange, type RenderRange } from './useRenderRange';
 

@@ -1,24 +1,17 @@
 import type { GridRow, LayoutRow, LyricRow, TextRow } from '@standlight/core';
 import { memo, type ReactNode } from 'react';
-import { type StyleProp, Text, type TextStyle, View } from 'react-native';
+import type { TextStyle } from 'react-native';
 
 import { createStyles } from '@/theme';
 
+import { ChartBox, ChartText } from './chartElements';
+import type { ChordPressHandler } from './chartElementTypes';
 import { type ChartStyles, CHORD_HIT_SLOP, convertTextStyle } from './chartStyles';
-
-export type ChordPressHandler = (symbol: string, lineIndex: number) => void;
 
 interface RowProps<Row> {
   row: Row;
   chartStyles: ChartStyles;
   onPressChord?: ChordPressHandler;
-}
-
-interface ChartTextProps {
-  text: string;
-  style: StyleProp<TextStyle>;
-  lineIndex: number;
-  onPress?: ChordPressHandler;
 }
 
 /** Lets text that is wider than its estimate overflow the row, where it would otherwise wrap. */
@@ -28,24 +21,6 @@ export const ChartRow = memo(function ChartRow({ row, ...props }: RowProps<Layou
   if (row.kind === 'lyric') return <LyricRowView row={row} {...props} />;
   if (row.kind === 'grid') return <GridRowView row={row} {...props} />;
   return <TextRowView row={row} />;
-});
-
-const ChartText = memo(function ChartText({
-  text,
-  style,
-  lineIndex,
-  onPress,
-}: ChartTextProps): ReactNode {
-  return (
-    <Text
-      allowFontScaling={false}
-      role={onPress && 'button'}
-      onPress={onPress && (() => onPress(text, lineIndex))}
-      style={style}
-    >
-      {text}
-    </Text>
-  );
 });
 
 function getRowFrame({ x, y, width, height, isRightToLeft }: LayoutRow): TextStyle {
@@ -60,7 +35,7 @@ function LyricRowView({ row, chartStyles, onPressChord }: RowProps<LyricRow>): R
   const hasLyric = row.lyricHeight > 0;
   const rowStyle = isRightToLeft ? styles.reversedRow : styles.row;
   return (
-    <View style={[rowStyle, hasLyric && styles.bottomAligned, getRowFrame(row)]}>
+    <ChartBox style={[rowStyle, hasLyric && styles.bottomAligned, getRowFrame(row)]}>
       {row.segments.map(({ symbol, text }, index) => {
         const lyric = (hasLyric || text !== '') && (
           <ChartText
@@ -72,7 +47,7 @@ function LyricRowView({ row, chartStyles, onPressChord }: RowProps<LyricRow>): R
         );
         if (!symbol) return lyric;
         return (
-          <View key={index} style={isRightToLeft ? styles.reversedSegment : styles.segment}>
+          <ChartBox key={index} style={isRightToLeft ? styles.reversedSegment : styles.segment}>
             <ChartText
               text={symbol.text}
               lineIndex={lineIndex}
@@ -80,10 +55,10 @@ function LyricRowView({ row, chartStyles, onPressChord }: RowProps<LyricRow>): R
               onPress={symbol.isChord ? onPressChord : undefined}
             />
             {lyric}
-          </View>
+          </ChartBox>
         );
       })}
-    </View>
+    </ChartBox>
   );
 }
 
@@ -91,9 +66,9 @@ function GridRowView({ row, onPressChord }: RowProps<GridRow>): ReactNode {
   const styles = useStyles();
   const textStyle = convertTextStyle(row.style);
   return (
-    <View style={[styles.positioned, getRowFrame(row)]}>
+    <ChartBox style={[styles.positioned, getRowFrame(row)]}>
       {row.shapes.map(({ x, y, width, height, radius }, index) => (
-        <View
+        <ChartBox
           key={index}
           style={[styles.barLine, { left: x, top: y, width, height, borderRadius: radius }]}
         />
@@ -107,24 +82,23 @@ function GridRowView({ row, onPressChord }: RowProps<GridRow>): ReactNode {
           onPress={isChord ? onPressChord : undefined}
         />
       ))}
-    </View>
+    </ChartBox>
   );
 }
 
 function TextRowView({ row }: { row: TextRow }): ReactNode {
   const styles = useStyles();
   return (
-    <Text
-      allowFontScaling={false}
+    <ChartText
+      text={row.text}
+      lineIndex={row.lineIndex}
       style={[
         styles.positioned,
         styles[row.kind],
         row.isRightToLeft && styles.rightToLeftText,
         { ...convertTextStyle(row.style), ...getRowFrame(row) },
       ]}
-    >
-      {row.text}
-    </Text>
+    />
   );
 }
 

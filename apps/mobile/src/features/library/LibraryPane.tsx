@@ -1,10 +1,11 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { SearchField } from '@/components/SearchField';
 import type { SongSummary } from '@/db/repositories/songSummaries';
+import { usePrefetchSong } from '@/features/song/usePrefetchSong';
 import { SyncBanner } from '@/features/sync/SyncBanner';
 import { spacing } from '@/theme';
 
@@ -24,7 +25,7 @@ interface LibraryPaneProps {
   onOpenSong: (song: SongSummary) => void;
 }
 
-export function LibraryPane({
+export const LibraryPane = memo(function LibraryPane({
   library,
   songs,
   openSongId,
@@ -33,13 +34,14 @@ export function LibraryPane({
   const { isComplete, matches, listKey, filter, query, setQuery } = library;
   const { selectedIds, selectedSongs, selectSongs, toggleSong, endSelection } =
     useSongSelection(songs);
+  const prefetchSong = usePrefetchSong();
 
   return (
     <>
       {selectedIds ? (
         <SelectionHeader
           selectedSongs={selectedSongs}
-          listedSongs={matches.map(({ song }) => song)}
+          listedSongs={library.listAllMatches().map(({ song }) => song)}
           onChange={selectSongs}
           onClose={endSelection}
         />
@@ -78,13 +80,15 @@ export function LibraryPane({
             openSongId={selectedIds ? null : openSongId}
             onPressSong={selectedIds ? toggleSong : onOpenSong}
             onLongPressSong={toggleSong}
+            onTouchSong={prefetchSong}
+            onEndReached={library.showAllMatches}
           />
         )}
       </View>
       {selectedIds && <SelectionBar songs={selectedSongs} onApplied={endSelection} />}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   searchRow: {

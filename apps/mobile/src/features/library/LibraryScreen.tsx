@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { memo, type ReactNode, useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -8,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { SplitView } from '@/components/SplitView';
 import type { SongSummary } from '@/db/repositories/songSummaries';
 import { UnsavedDraftBanner } from '@/features/editor/UnsavedDraftBanner';
+import { useFollowState } from '@/features/follow/FollowContext';
 import { ImportBanner } from '@/features/import/ImportBanner';
 import { SongView } from '@/features/song/SongView';
 import { useWidthClass } from '@/theme';
@@ -17,9 +18,13 @@ import { LibraryPane } from './LibraryPane';
 import { useLibrarySongs } from './useLibrarySongs';
 
 export function LibraryScreen(): ReactNode {
-  const library = useLibrarySongs();
+  const { songsQuery, library } = useLibrarySongs();
   const isExpanded = useWidthClass() === 'expanded';
   const [openSongId, setOpenSongId] = useState<string | null>(null);
+  const isFocused = useIsFocused();
+  const isLeading = useFollowState((state) => state.ledSession !== null);
+  // Otherwise returning to this tab would send the band to the song that was left open.
+  if (isLeading && !isFocused && openSongId !== null) setOpenSongId(null);
 
   const openSong = useCallback(
     ({ id }: SongSummary) => {
@@ -45,7 +50,7 @@ export function LibraryScreen(): ReactNode {
 
   return (
     <Screen>
-      <QueryBoundary query={library.songsQuery} errorTitle="Couldn't read your songs">
+      <QueryBoundary query={songsQuery} errorTitle="Couldn't read your songs">
         {renderSongs}
       </QueryBoundary>
       <UnsavedDraftBanner />

@@ -1,5 +1,5 @@
 import { extractLyrics, findLyricExcerpt } from '@standlight/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 
 import { Text } from '@/components/Text';
 import { findSong } from '@/db/repositories/songs';
@@ -8,8 +8,23 @@ import { useLiveQuery } from '@/db/useLiveQuery';
 
 const NO_BREAK_SPACE = '\u00a0';
 
-/** The lyric line that a search matched. The catalog has only normalized text, so it reads the song. */
-export function LyricExcerpt({ songId, query }: { songId: string; query: string }): ReactNode {
+interface LyricExcerptProps {
+  songId: string;
+  query: string;
+}
+
+/** The lyric line that a search matched. It follows in a background render, after the titles. */
+export function LyricExcerpt(props: LyricExcerptProps): ReactNode {
+  const deferredProps = useDeferredValue<LyricExcerptProps | null>(props, null);
+  return (
+    <Text variant="metadata" color="textSecondary" numberOfLines={1}>
+      {deferredProps?.songId === props.songId ? <MatchedLine {...deferredProps} /> : NO_BREAK_SPACE}
+    </Text>
+  );
+}
+
+/** The catalog has only normalized text, so it reads the song. */
+const MatchedLine = memo(function MatchedLine({ songId, query }: LyricExcerptProps): ReactNode {
   const { data: lyrics = '' } = useLiveQuery({
     queryKey: ['songLyrics', songId],
     tables: [songs],
@@ -17,12 +32,12 @@ export function LyricExcerpt({ songId, query }: { songId: string; query: string 
   });
   const excerpt = findLyricExcerpt(lyrics, query);
   return (
-    <Text variant="metadata" color="textSecondary" numberOfLines={1}>
+    <>
       {excerpt?.prefix}
       <Text variant="control" color="accent">
         {excerpt?.match ?? NO_BREAK_SPACE}
       </Text>
       {excerpt?.suffix}
-    </Text>
+    </>
   );
-}
+});

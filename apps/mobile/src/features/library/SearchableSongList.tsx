@@ -17,13 +17,17 @@ export function SearchableSongList(
   listProps: Pick<SongListProps, 'checkedIds' | 'renderAccessory' | 'onPressSong'>,
 ): ReactNode {
   const [query, setQuery] = useState('');
-  const { catalog, matches } = useSongSearch({ query });
+  const { catalog, matches, showAllMatches } = useSongSearch({ query });
 
   function renderResults(songs: SongSummary[]): ReactNode {
     if (songs.length === 0) {
       return <EmptyState title="No songs yet" message="Add songs in the Library first." />;
     }
-    if (matches.length > 0) return <SongList matches={matches} query={query} {...listProps} />;
+    if (matches.length > 0) {
+      return (
+        <SongList matches={matches} query={query} onEndReached={showAllMatches} {...listProps} />
+      );
+    }
     return (
       <EmptyState icon={SearchX} title="No songs found" message="Try fewer or different words.">
         <Button label="Show all songs" onPress={() => setQuery('')} />

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { SongMatch } from '@standlight/core';
-import { memo, type ReactNode, useEffect, useRef } from 'react';
+import { memo, type ReactNode, useDeferredValue, useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -22,6 +22,8 @@ export interface SongListProps {
   renderAccessory?: (song: SongSummary) => ReactNode;
   onPressSong: (song: SongSummary) => void;
   onLongPressSong?: (song: SongSummary) => void;
+  onEndReached: () => void;
+  onTouchSong?: (song: SongSummary) => void;
 }
 
 /** FlashList would otherwise follow the top row to wherever a new search result puts it. */
@@ -29,8 +31,6 @@ const FIXED_SCROLL_OFFSET = { disabled: true };
 
 /** Each search keystroke renders every mounted row, so few are kept outside the viewport. */
 const DRAW_DISTANCE = 150;
-
-const getMatchKey = ({ song }: SongMatch<SongSummary>): string => song.id;
 
 export const SongList = memo(function SongList({
   matches,
@@ -42,8 +42,12 @@ export const SongList = memo(function SongList({
   renderAccessory,
   onPressSong,
   onLongPressSong,
+  onTouchSong,
+  onEndReached,
 }: SongListProps): ReactNode {
   const listRef = useRef<FlashListRef<SongMatch<SongSummary>>>(null);
+  // A row that keeps its song after a keystroke updates only in the background.
+  const excerptQuery = useDeferredValue(query);
   const paddingBottom = useSafeAreaInsets().bottom;
 
   useEffect(() => {
@@ -54,7 +58,7 @@ export const SongList = memo(function SongList({
     <FlashList
       ref={listRef}
       data={matches}
-      keyExtractor={getMatchKey}
+      onEndReached={onEndReached}
       drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       keyboardShouldPersistTaps="handled"
@@ -64,12 +68,13 @@ export const SongList = memo(function SongList({
       renderItem={({ item: { song, isLyricMatch } }) => (
         <SongRow
           song={song}
-          lyricQuery={isLyricMatch ? query : undefined}
+          lyricQuery={isLyricMatch ? excerptQuery : undefined}
           isChecked={checkedIds?.has(song.id)}
           isOpen={song.id === openSongId}
           accessory={renderAccessory?.(song)}
           onPress={onPressSong}
           onLongPress={onLongPressSong}
+          onTouchStart={onTouchSong}
         />
       )}
     />

@@ -24,6 +24,7 @@ interface SongRowProps {
   accessory?: ReactNode;
   onPress: (song: SongSummary) => void;
   onLongPress?: (song: SongSummary) => void;
+  onTouchStart?: (song: SongSummary) => void;
 }
 
 export const SongRow = memo(function SongRow({
@@ -34,6 +35,7 @@ export const SongRow = memo(function SongRow({
   accessory,
   onPress,
   onLongPress,
+  onTouchStart,
 }: SongRowProps): ReactNode {
   const styles = useStyles();
   const { title, artist, tags, keyName, hasAttachments } = song;
@@ -54,6 +56,7 @@ export const SongRow = memo(function SongRow({
       aria-checked={isChecked}
       onPress={() => onPress(song)}
       onLongPress={onLongPress && (() => onLongPress(song))}
+      onTouchStart={() => onTouchStart?.(song)}
       style={({ pressed }) => [styles.row, isOpen && styles.open, pressed && styles.pressed]}
     >
       <KeyBadge keyName={keyName} isHighlighted={isOpen || isChecked} />

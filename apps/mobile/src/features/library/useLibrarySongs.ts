@@ -1,4 +1,4 @@
-import { searchSongs, type SongMatch } from '@standlight/core';
+import { searchSongs } from '@standlight/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useMemo, useState } from 'react';
@@ -9,13 +9,10 @@ import { useLiveQuery } from '@/db/useLiveQuery';
 import { type LibraryFilter, useLibraryFilter } from './useLibraryFilter';
 import { SONG_SUMMARY_TABLES } from './useSongCatalog';
 import { readSongOrder, useSongOrder } from './useSongOrder';
-import { useSongSearch } from './useSongSearch';
+import { type SongSearch, useSongSearch } from './useSongSearch';
 
-export interface LibrarySongs {
-  /** The first page of songs until `isComplete`, then all of them. */
-  songsQuery: UseQueryResult<SongSummary[]>;
+export interface LibrarySongs extends Omit<SongSearch, 'catalog'> {
   isComplete: boolean;
-  matches: SongMatch<SongSummary>[];
   /** Changes when the user changes the order or the filter. */
   listKey: string;
   filter: LibraryFilter;
@@ -25,13 +22,17 @@ export interface LibrarySongs {
 
 const FIRST_PAGE_SIZE = 30;
 
-export function useLibrarySongs(): LibrarySongs {
+export function useLibrarySongs(): {
+  /** The first page of songs until `isComplete`, then all of them. */
+  songsQuery: UseQueryResult<SongSummary[]>;
+  library: LibrarySongs;
+} {
   // The Library stays mounted below Song View and Play Mode, whose writes must cause no work here.
   const isEnabled = useIsFocused();
   const [query, setQuery] = useState('');
   const { order } = useSongOrder();
   const filter = useLibraryFilter(isEnabled);
-  const { catalog, matches } = useSongSearch({
+  const { catalog, matches, listAllMatches, showAllMatches } = useSongSearch({
     query,
     order,
     isEnabled,
@@ -50,13 +51,21 @@ export function useLibrarySongs(): LibrarySongs {
     [firstPage.data, filter, query],
   );
 
-  return {
-    songsQuery: catalog.isPending ? firstPage : catalog,
-    isComplete: !catalog.isPending,
-    matches: catalog.isPending ? firstMatches : matches,
-    listKey: order + filter.key,
-    filter,
-    query,
-    setQuery,
-  };
+  const isComplete = !catalog.isPending;
+  const shownMatches = isComplete ? matches : firstMatches;
+  // Losing the focus renders this hook's screen, and must not render the list behind a song.
+  const library = useMemo(
+    () => ({
+      isComplete,
+      matches: shownMatches,
+      listAllMatches,
+      showAllMatches,
+      listKey: order + filter.key,
+      filter,
+      query,
+      setQuery,
+    }),
+    [isComplete, shownMatches, listAllMatches, showAllMatches, order, filter, query],
+  );
+  return { songsQuery: isComplete ? catalog : firstPage, library };
 }

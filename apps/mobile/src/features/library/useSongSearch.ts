@@ -1,6 +1,7 @@
 import { searchSongs, type SongMatch, type SongOrder, sortSongs } from '@standlight/core';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { once } from 'es-toolkit';
+import { useCallback, useMemo, useState } from 'react';
 
 import type { SongSummary } from '@/db/repositories/songSummaries';
 
@@ -16,9 +17,14 @@ interface SongSearchOptions {
 
 export interface SongSearch {
   catalog: UseQueryResult<SongSummary[]>;
-  /** Empty until `catalog` has data. */
+  /** Empty until `catalog` has data. For a query, only the first matches until `showAllMatches`. */
   matches: SongMatch<SongSummary>[];
+  listAllMatches: () => SongMatch<SongSummary>[];
+  showAllMatches: () => void;
 }
+
+/** More than fill a screen. A keystroke then rarely has to read all lyrics. */
+const FIRST_MATCH_COUNT = 40;
 
 export function useSongSearch({
   query,
@@ -32,6 +38,16 @@ export function useSongSearch({
     () => (matchesFilter ? sortedSongs.filter(matchesFilter) : sortedSongs),
     [sortedSongs, matchesFilter],
   );
-  const matches = useMemo(() => searchSongs(filteredSongs, query), [filteredSongs, query]);
-  return { catalog, matches };
+  const listAllMatches = useMemo(
+    () => once(() => searchSongs(filteredSongs, query)),
+    [filteredSongs, query],
+  );
+  const [expandedQuery, setExpandedQuery] = useState('');
+  const isExpanded = query === '' || query === expandedQuery;
+  const matches = useMemo(
+    () => (isExpanded ? listAllMatches() : searchSongs(filteredSongs, query, FIRST_MATCH_COUNT)),
+    [isExpanded, listAllMatches, filteredSongs, query],
+  );
+  const showAllMatches = useCallback(() => setExpandedQuery(query), [query]);
+  return { catalog, matches, listAllMatches, showAllMatches };
 }

@@ -8,7 +8,7 @@ import {
   resolvePageIndex,
   type SongReference,
 } from '@standlight/core';
-import { type ReactNode, useLayoutEffect } from 'react';
+import { memo, type ReactNode, useDeferredValue, useLayoutEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -36,7 +36,34 @@ interface PlayerProps {
   hasBanner: boolean;
 }
 
-export function Player({ position, currentItem, entries, hasBanner }: PlayerProps): ReactNode {
+type PlayerView = PlayerProps & Pick<PagesState, 'returnPosition' | 'turnCount' | 'scrollStatus'>;
+
+/**
+ * The carousel shows an adjacent page without a render, so after one turn the bars and the other
+ * slots update in the background. Any other change, or a second turn before then, renders at once.
+ */
+export function Player(props: PlayerProps): ReactNode {
+  const returnPosition = usePlayStore((state) => state.returnPosition);
+  const turnCount = usePlayStore((state) => state.turnCount);
+  const scrollStatus = usePlayStore((state) => state.scrollStatus);
+  const view = useMemo(
+    () => ({ ...props, returnPosition, turnCount, scrollStatus }),
+    [props, returnPosition, turnCount, scrollStatus],
+  );
+  const deferredView = useDeferredValue(view);
+  const isSingleTurn = Math.abs(turnCount - deferredView.turnCount) === 1;
+  return <PlayerContent {...(isSingleTurn ? deferredView : view)} />;
+}
+
+const PlayerContent = memo(function PlayerContent({
+  position,
+  returnPosition,
+  turnCount,
+  scrollStatus,
+  currentItem,
+  entries,
+  hasBanner,
+}: PlayerView): ReactNode {
   const insets = useSafeAreaInsets();
   const pageSize = useMeasuredSize({
     width: insets.left + insets.right,
@@ -54,7 +81,6 @@ export function Player({ position, currentItem, entries, hasBanner }: PlayerProp
   const attachment = paginateAttachment(currentItem);
   const { display } = paginateItem(currentItem, format);
   const preference = resolvePreference(currentItem.song, currentItem.readerState, settings);
-  const returnPosition = usePlayStore((state) => state.returnPosition);
 
   const getItem = (song: SongReference): PlayItem =>
     entries.find((entry) => isSameSong(entry, song)) ?? currentItem;
@@ -74,8 +100,8 @@ export function Player({ position, currentItem, entries, hasBanner }: PlayerProp
   const pagesState: PagesState = {
     position,
     returnPosition,
-    turnCount: usePlayStore((state) => state.turnCount),
-    scrollStatus: usePlayStore((state) => state.scrollStatus),
+    turnCount,
+    scrollStatus,
     scrollSecondsPerScreen: preference.scrollSecondsPerScreen,
     format,
     pageSource,
@@ -121,7 +147,7 @@ export function Player({ position, currentItem, entries, hasBanner }: PlayerProp
       />
     </>
   );
-}
+});
 
 function describeKey({ song, display, preference }: Omit<SongReading, 'entry'>): string {
   const keyName = display.soundingKey && formatKey(display.soundingKey, song.notation);

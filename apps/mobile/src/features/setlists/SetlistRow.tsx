@@ -1,5 +1,6 @@
 import { formatSetlistTotals } from '@standlight/core';
-import { isThisYear, parseISO } from 'date-fns';
+import { isThisYear } from 'date-fns/isThisYear';
+import { parseISO } from 'date-fns/parseISO';
 import Play from 'lucide-react-native/icons/play';
 import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';

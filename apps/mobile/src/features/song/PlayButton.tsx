@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -13,7 +13,10 @@ import type { SongReading } from './songReading';
 const PLAY_LABEL_MIN_WIDTH = 375;
 
 /** Takes the end of a toolbar. */
-export function PlayButton({ reading: { song, entry } }: { reading: SongReading }): ReactNode {
+export const PlayButton = memo(function PlayButton({
+  song,
+  entry,
+}: Pick<SongReading, 'song' | 'entry'>): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const openPlayMode = (): void =>
     router.push({
@@ -30,7 +33,7 @@ export function PlayButton({ reading: { song, entry } }: { reading: SongReading 
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   area: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end' },

@@ -28,10 +28,18 @@ export function SongHeading({ reading, margin, orphanCount }: SongHeadingProps):
   const setlistKey = entry?.keyOverride ? display.soundingKey : null;
   return (
     <View style={[styles.heading, { paddingHorizontal: margin }]}>
-      <Text role="heading" variant={song.title.length > LONG_TITLE_LENGTH ? 'heading' : 'subtitle'}>
+      <Text
+        role="heading"
+        variant={song.title.length > LONG_TITLE_LENGTH ? 'heading' : 'subtitle'}
+        numberOfLines={4}
+      >
         {song.title}
       </Text>
-      {song.artist ? <Text color="textSecondary">{song.artist}</Text> : null}
+      {song.artist ? (
+        <Text color="textSecondary" numberOfLines={2}>
+          {song.artist}
+        </Text>
+      ) : null}
       <View style={styles.chips}>
         {setlistKey !== null && (
           <Chip

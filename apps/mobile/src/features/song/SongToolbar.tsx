@@ -2,10 +2,11 @@ import { formatKey, transposeKey } from '@standlight/core';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { BottomBar } from '@/components/BottomBar';
+import { DeferredMount } from '@/components/DeferredMount';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { createStyles, PRESSED_OPACITY, radius, size, spacing } from '@/theme';
@@ -23,19 +24,21 @@ const MAX_FONT_MULTIPLIER = 1.15;
 
 export function SongToolbar({ reader }: { reader: SongReader }): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const openOptions = (): void => setIsSheetOpen(true);
+  const openOptions = useCallback(() => setIsSheetOpen(true), []);
 
   return (
     <BottomBar>
-      <KeyStepper reader={reader} onOpenOptions={openOptions} />
-      <CapoButton reader={reader} onOpenOptions={openOptions} />
-      <IconButton
-        icon={SlidersHorizontal}
-        label="Your view"
-        variant="tonal"
-        onPress={openOptions}
-      />
-      <PlayButton reading={reader} />
+      <DeferredMount placeholder={<View style={{ height: size.control }} />}>
+        <KeyStepper reader={reader} onOpenOptions={openOptions} />
+        <CapoButton reader={reader} onOpenOptions={openOptions} />
+        <IconButton
+          icon={SlidersHorizontal}
+          label="Your view"
+          variant="tonal"
+          onPress={openOptions}
+        />
+        <PlayButton song={reader.song} entry={reader.entry} />
+      </DeferredMount>
       {isSheetOpen && <ViewOptionsSheet reader={reader} onClose={() => setIsSheetOpen(false)} />}
     </BottomBar>
   );

@@ -119,7 +119,7 @@ function AttachmentToolbar({
       ) : (
         <Button {...convertProps} style={styles.shrinking} />
       )}
-      <PlayButton reading={reader} />
+      <PlayButton song={reader.song} entry={reader.entry} />
     </BottomBar>
   );
 }
