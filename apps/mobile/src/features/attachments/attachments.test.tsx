@@ -6,7 +6,9 @@ import { createErrorResponse } from '@test/memoryServer/responses';
 import { pressButton, renderApp } from '@test/renderApp';
 import { createTestDevice, syncDevice, type TestDevice } from '@test/testDevice';
 import { act, screen } from '@testing-library/react-native';
+import { sql } from 'drizzle-orm';
 
+import { listAttachments } from '@/db/repositories/attachments';
 import { PdfError } from '@/services/pdf/pdfTypes';
 
 let device: TestDevice;
@@ -79,6 +81,32 @@ describe('adding', () => {
   });
 });
 
+describe('on a full disk', () => {
+  it('adds no attachment without its file, and keeps the earlier ones', async () => {
+    await seedAttachment(device, songId, createPdfFile('piano.pdf'));
+    device.services.fileStorage.writeFile = () =>
+      Promise.reject(new Error('No space left on device'));
+
+    await addFrom('Choose a file');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/^lead.pdf: .*this device is full/);
+    expect(await listAttachments(device.database, [songId])).toMatchObject([
+      { fileName: 'piano.pdf' },
+    ]);
+  });
+
+  it('deletes the file if its row cannot be written', async () => {
+    await device.database.orm.run(
+      sql`create trigger fail_write before insert on attachments begin select raise(abort, 'disk is full'); end`,
+    );
+
+    await addFrom('Choose a file');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/^lead.pdf: .*this device is full/);
+    expect(listStoredFiles(device)).toEqual([]);
+  });
+});
+
 it('restores a deleted attachment on Undo', async () => {
   await seedAttachment(device, songId);
   await openAttachments();
@@ -102,6 +130,20 @@ it('repeats a failed upload on Retry', async () => {
   await pressButton('Retry lead.pdf');
 
   expect(await screen.findByText('Uploaded')).toBeVisible();
+});
+
+it('shows a failed upload in the sync status, with Retry', async () => {
+  await seedAttachment(device, songId);
+  const removeRoute = device.server.addRoute(/^put /, () => createErrorResponse(404, 'not_found'));
+  device.setOnline(true);
+  await renderApp(device, '/settings');
+  await screen.findByText("Couldn't upload 1 file");
+  removeRoute();
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('Up to date')).toBeVisible();
+  expect(device.server.fileByAttachmentId.size).toBe(1);
 });
 
 describe('a setlist', () => {

@@ -10,6 +10,7 @@ import { ActivityIndicator, Platform } from 'react-native';
 import { ListRow, type ListRowProps } from '@/components/ListRow';
 import { showToast } from '@/components/toast/toastStore';
 import { useDatabase } from '@/db/DatabaseContext';
+import { describeWriteError } from '@/db/describeWriteError';
 import { useServices } from '@/services/ServicesContext';
 import { useColors } from '@/theme';
 
@@ -62,7 +63,8 @@ export function ExportRows({ target, onExported }: ExportRowsProps): ReactNode {
     onSuccess: onExported,
     onError: (error) => {
       services.reporting.reportError(error, 'Export');
-      showToast({ message: `Couldn't export this ${target.type}. Try again.`, isError: true });
+      const message = describeWriteError(error, `Couldn't export this ${target.type}. Try again.`);
+      showToast({ message, isError: true });
     },
   });
 

@@ -64,11 +64,14 @@ it('prints the stage list without the charts', async () => {
   expect(job.html).not.toContain('>Eb<');
 });
 
-it('says that an export failed', async () => {
+it.each([
+  ['No activity found', "Couldn't export this song. Try again."],
+  ['No space left on device', /this device is full/],
+])('explains an export that fails with "%s"', async (errorMessage, expectedMessage) => {
   const { printing } = await openScreen('song');
-  printing.sharePdf.mockRejectedValue(new Error('No space left on device'));
+  printing.sharePdf.mockRejectedValue(new Error(errorMessage));
 
   await exportAs('PDF', printing.sharePdf);
 
-  expect(await screen.findByText("Couldn't export this song. Try again.")).toBeOnTheScreen();
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });

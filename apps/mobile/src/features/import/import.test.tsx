@@ -12,6 +12,7 @@ import { createPickedFile } from '@test/memoryFiles';
 import { pressButton, renderApp, restartApp } from '@test/renderApp';
 import { createTestDevice, syncDevice, type TestDevice } from '@test/testDevice';
 import { act, cleanup, screen, waitFor } from '@testing-library/react-native';
+import { sql } from 'drizzle-orm';
 
 import { createFolder } from '@/db/repositories/folders';
 import { readLibrarySnapshot } from '@/db/repositories/librarySnapshot';
@@ -209,6 +210,21 @@ describe('an import that ends early', () => {
     await pressButton('Move to Trash');
     await screen.findByText('Import undone');
     expect(await listTitles(device)).toEqual([]);
+  });
+
+  it('keeps the library and the finished batches when the database fills the disk', async () => {
+    const device = await createTestDevice();
+    await seedSong(device);
+    await device.database.orm.run(
+      sql`create trigger fail_write before insert on songs when (select count(*) from songs) > 55
+          begin select raise(abort, 'disk is full'); end`,
+    );
+    const book = Buffer.from(Array(60).fill(CHART).join('\n{new_song}\n'));
+
+    await importThroughScreen(device, { 'book.cho': book }, 'Import interrupted');
+
+    expect(screen.getByText(/this device is full/)).toBeOnTheScreen();
+    expect(await listTitles(device)).toHaveLength(1 + 50);
   });
 
   it('says that the device is full, and stores no song without its file', async () => {

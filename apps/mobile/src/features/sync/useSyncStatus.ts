@@ -1,3 +1,4 @@
+import { formatCount } from '@standlight/core';
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
@@ -6,9 +7,11 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudSync from 'lucide-react-native/icons/cloud-sync';
 import { useStore } from 'zustand';
 
+import { listPendingUploads } from '@/db/repositories/attachments';
 import { countPendingChanges } from '@/db/repositories/outbox';
-import { outbox } from '@/db/schema';
+import { attachments, outbox } from '@/db/schema';
 import { useLiveQuery } from '@/db/useLiveQuery';
+import { useFileSync } from '@/features/attachments/FileSyncProvider';
 import { useSession } from '@/features/auth/SessionProvider';
 import { useSyncEngine } from '@/sync/SyncClientsContext';
 import type { ColorName } from '@/theme';
@@ -31,6 +34,8 @@ const UP_TO_DATE_DISPLAY: SyncStatusDisplay = {
   waitingCount: 0,
 };
 
+const SYNCING_DISPLAY = { ...UP_TO_DATE_DISPLAY, title: 'Syncing', icon: CloudSync };
+
 export function useSyncStatus(): SyncStatusDisplay {
   const engine = useSyncEngine();
   const phase = useStore(engine.statusStore, (status) => status.phase);
@@ -40,6 +45,7 @@ export function useSyncStatus(): SyncStatusDisplay {
     tables: [outbox],
     readData: countPendingChanges,
   });
+  const uploadDisplay = useUploadDisplay();
 
   const waiting = { waitingCount: pendingCount, description: describeWaitingChanges(pendingCount) };
   const failure = { ...waiting, icon: CloudAlert, color: 'error' } as const;
@@ -52,13 +58,39 @@ export function useSyncStatus(): SyncStatusDisplay {
     return { ...failure, title: "Couldn't sync", action };
   }
   if (phase === 'offline') return { ...waiting, title: 'Offline', icon: CloudOff, color: 'info' };
-  if (phase === 'online' && pendingCount === 0) return UP_TO_DATE_DISPLAY;
+  if (phase === 'online' && pendingCount === 0) return uploadDisplay ?? UP_TO_DATE_DISPLAY;
 
   const description =
     pendingCount > 0
       ? `Sending ${formatChangeCount(pendingCount)}.`
       : 'Getting the latest changes.';
-  return { ...UP_TO_DATE_DISPLAY, title: 'Syncing', description, icon: CloudSync };
+  return { ...SYNCING_DISPLAY, description };
+}
+
+/** Returns `null` if the server has each attachment's file. */
+function useUploadDisplay(): SyncStatusDisplay | null {
+  const fileSync = useFileSync();
+  const { data: uploads = [] } = useLiveQuery({
+    queryKey: ['pendingUploads'],
+    tables: [attachments, outbox],
+    readData: listPendingUploads,
+  });
+  if (uploads.length === 0) return null;
+
+  const failedUploads = uploads.filter(({ uploadState }) => uploadState === 'failed');
+  if (failedUploads.length === 0)
+    return { ...SYNCING_DISPLAY, description: `Uploading ${formatCount(uploads.length, 'file')}.` };
+
+  const retryUploads = (): void =>
+    failedUploads.forEach(({ id }) => fileSync.prioritizeTransfer(id));
+  return {
+    title: `Couldn't upload ${formatCount(failedUploads.length, 'file')}`,
+    description: 'Your files are safe on this device. Standlight keeps trying.',
+    icon: CloudAlert,
+    color: 'error',
+    waitingCount: 0,
+    action: { label: 'Retry', onPress: retryUploads },
+  };
 }
 
 function describeWaitingChanges(changeCount: number): string {
