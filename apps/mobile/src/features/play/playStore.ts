@@ -144,8 +144,10 @@ export function setScrollStatus(scrollStatus: ScrollStatus): void {
 
 // The UI thread calls the next three, and its calls can arrive after the song has changed.
 
-export function stopScrolling(): void {
-  if (getState().scrollStatus === 'running') setScrollStatus('stopped');
+/** Also hides the controls, which would cover the song's last lines. */
+export function finishScrolling(): void {
+  if (getState().scrollStatus === 'running')
+    setState({ scrollStatus: 'stopped', areControlsVisible: false });
 }
 
 export function takeOverScrolling(): void {

@@ -52,9 +52,17 @@ it('pauses on a touch and resumes after 3 s', async () => {
 it('stops at the end of the song', async () => {
   await startScrolling();
   await advanceTime(30_000);
+  await tapPage('center');
 
   expect(screen.getByRole('button', { name: 'Start auto-scroll' })).toBeOnTheScreen();
   expect(screen.getByTestId('play-title')).toHaveTextContent('Long Road');
+});
+
+it('hides the controls that would cover the last lines', async () => {
+  await startScrolling();
+  await advanceTime(30_000);
+
+  expect(screen.queryByLabelText('Scroll speed')).not.toBeOnTheScreen();
 });
 
 it('moves ahead on a pedal press and keeps scrolling', async () => {

@@ -22,7 +22,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { DRAG_THRESHOLD } from '../metrics';
-import { stopScrolling, takeOverScrolling, usePlayStore } from '../playStore';
+import { finishScrolling, takeOverScrolling, usePlayStore } from '../playStore';
 
 /** Long enough for the eye to follow the line that it was reading. */
 const TURN_DURATION_MS = 250;
@@ -110,7 +110,7 @@ function useSteadyScroll(
         return;
       }
       offset.set(Math.min(offset.get() + frameMs * pointsPerMs, maxOffset));
-      if (offset.get() === maxOffset) scheduleOnRN(stopScrolling);
+      if (offset.get() === maxOffset) scheduleOnRN(finishScrolling);
     },
     [offset, remainingPauseMs, pointsPerMs, maxOffset],
   );
