@@ -12,7 +12,7 @@ import { countPendingChanges } from '@/db/repositories/outbox';
 import { attachments, outbox } from '@/db/schema';
 import { useLiveQuery } from '@/db/useLiveQuery';
 import { useFileSync } from '@/features/attachments/FileSyncProvider';
-import { useSession } from '@/features/auth/SessionProvider';
+import { useIsSessionExpired } from '@/features/auth/SessionProvider';
 import { useSyncEngine } from '@/sync/SyncClientsContext';
 import type { ColorName } from '@/theme';
 
@@ -39,7 +39,7 @@ const SYNCING_DISPLAY = { ...UP_TO_DATE_DISPLAY, title: 'Syncing', icon: CloudSy
 export function useSyncStatus(): SyncStatusDisplay {
   const engine = useSyncEngine();
   const phase = useStore(engine.statusStore, (status) => status.phase);
-  const isExpired = useSession((state) => state.session?.isExpired ?? false);
+  const isExpired = useIsSessionExpired();
   const { data: pendingCount = 0 } = useLiveQuery({
     queryKey: ['pendingChangeCount'],
     tables: [outbox],
@@ -100,5 +100,5 @@ function describeWaitingChanges(changeCount: number): string {
 }
 
 export function formatChangeCount(changeCount: number): string {
-  return changeCount === 1 ? '1 change' : `${changeCount.toLocaleString('en-US')} changes`;
+  return formatCount(changeCount, 'change');
 }
