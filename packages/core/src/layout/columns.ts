@@ -1,5 +1,8 @@
 import { BREAK_PRIORITY, type FlowRow } from './flow';
 
+/** A column does not end early with less of its height filled, such as after a one-line intro. */
+const MIN_FILLED_RATIO = 1 / 3;
+
 /** Returns the priority of a break before row `index`. The end of the song ends a section. */
 function getPriority(rows: FlowRow[], index: number): number {
   return rows[index]?.breakPriority ?? BREAK_PRIORITY.betweenSections;
@@ -58,7 +61,9 @@ export function splitColumns(rows: FlowRow[], height: number, columnsPerPage: nu
     // A section taller than a column is split anyway, so it does not justify a half-empty column.
     const keepsSectionWhole = isSectionEnd(findSectionEnd(sectionEnd));
     const isHalfFull = sectionEnd - start >= (fullEnd - start) / 2;
-    const end = keepsPageCount && (keepsSectionWhole || isHalfFull) ? sectionEnd : fullEnd;
+    const filledHeight = (rows[sectionEnd - 1]?.bottom ?? 0) - (rows[start]?.top ?? 0);
+    const canEndEarly = keepsSectionWhole ? filledHeight >= MIN_FILLED_RATIO * height : isHalfFull;
+    const end = keepsPageCount && canEndEarly ? sectionEnd : fullEnd;
     columns.push(rows.slice(start, end));
     start = end;
   }

@@ -27,6 +27,10 @@ describe('paged mode', () => {
     expect(countLyricRowsPerPage(createVerses([1, 21]))).toEqual([10, 11, 1]);
   });
 
+  it('does not leave a short section alone on a page', () => {
+    expect(countLyricRowsPerPage(createVerses([1, 11]))).toEqual([10, 2]);
+  });
+
   it('moves a label to the page of its first line', () => {
     const viewport = { width: 390, height: 710 };
     const { pages } = createLayout(createVerses([11, 11]), { viewport, mode: 'paged' });
