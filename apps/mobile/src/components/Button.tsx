@@ -67,7 +67,7 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={colors[contentColor]} aria-hidden />}
       {icon && !isBusy && <Icon icon={icon} color={contentColor} size={18} />}
-      <Text variant="button" color={contentColor} style={styles.label}>
+      <Text variant="button" color={contentColor} maxFontSizeMultiplier={1.5} style={styles.label}>
         {label}
       </Text>
     </Pressable>

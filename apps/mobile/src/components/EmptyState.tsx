@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { createStyles, radius, spacing } from '@/theme';
 
@@ -17,17 +17,15 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
+/** On a phone in landscape, the illustration would push the buttons off the screen. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 500;
+
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
   const styles = useStyles();
+  const hasIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      {icon ? (
-        <View style={styles.iconFrame}>
-          <Icon icon={icon} size={28} />
-        </View>
-      ) : (
-        <Logo size={88} />
-      )}
+      {hasIllustration && <Illustration icon={icon} />}
       <Text role="heading" variant="subtitle" style={styles.centered}>
         {title}
       </Text>
@@ -36,6 +34,16 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
       </Text>
       <View style={styles.actions}>{children}</View>
     </ScrollView>
+  );
+}
+
+function Illustration({ icon }: Pick<EmptyStateProps, 'icon'>): ReactNode {
+  const styles = useStyles();
+  if (!icon) return <Logo size={88} />;
+  return (
+    <View style={styles.iconFrame}>
+      <Icon icon={icon} size={28} />
+    </View>
   );
 }
 

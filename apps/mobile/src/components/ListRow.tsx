@@ -74,6 +74,6 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: spacing.md,
   },
   pressed: { backgroundColor: colors.surfacePressed },
-  texts: { flex: 1, paddingVertical: spacing.sm },
-  value: { maxWidth: '50%' },
+  texts: { flex: 1, minWidth: '35%', paddingVertical: spacing.sm },
+  value: { flexShrink: 1, maxWidth: '50%' },
 }));

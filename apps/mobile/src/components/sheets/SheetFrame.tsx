@@ -13,6 +13,8 @@ import { useIsHeightConstrained } from '../useIsHeightConstrained';
 import type { SheetProps } from './sheetStore';
 import { useSheetMotion } from './useSheetMotion';
 
+const MAX_HEADER_FONT_SCALE = 1.4;
+
 interface SheetFrameProps extends SheetProps {
   isOpen: boolean;
   isTopmost: boolean;
@@ -66,11 +68,23 @@ export function SheetFrame({
             <View collapsable={false}>
               <View style={styles.handle} />
               <View style={[styles.header, barStyle]}>
-                <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+                <Text
+                  role="heading"
+                  variant="heading"
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                  style={styles.title}
+                >
                   {title}
                 </Text>
                 {caption !== undefined && (
-                  <Text variant="metadata" color="textSecondary">
+                  <Text
+                    variant="metadata"
+                    color="textSecondary"
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                    style={styles.caption}
+                  >
                     {caption}
                   </Text>
                 )}
@@ -120,6 +134,7 @@ const useStyles = createStyles((colors) => ({
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
   title: { flex: 1 },
+  caption: { maxWidth: '50%', textAlign: 'right' },
   padded: { gap: spacing.sm, paddingHorizontal: spacing.md },
   footer: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingTop: spacing.md },
 }));

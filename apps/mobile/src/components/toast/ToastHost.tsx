@@ -72,6 +72,8 @@ const useStyles = createStyles((colors) => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.textTertiary,
     backgroundColor: colors.surfacePressed,
   },
   message: { flex: 1, paddingVertical: spacing.sm },
