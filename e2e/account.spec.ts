@@ -4,6 +4,7 @@ import { createSessionClient } from '../test/server/apiClient';
 import type { RealServer } from '../test/server/realServer';
 import { createSession, generateEmail } from '../test/server/sessions';
 import { expect, fillField, tapButton, tapTab, test } from './support/fixtures';
+import { expectSyncStatus } from './support/queries';
 import { createSong } from './support/songs';
 
 async function signIn(page: Page, server: RealServer, email: string) {
@@ -11,7 +12,7 @@ async function signIn(page: Page, server: RealServer, email: string) {
   await tapButton(page, 'Email me a sign-in link');
   await fillField(page, 'Code', (await server.mailbox.takeMail(email)).code!);
   await tapButton(page, 'Sign in');
-  await expect(page.getByRole('button', { name: 'Sync status: Up to date' })).toBeVisible();
+  await expectSyncStatus(page, 'Up to date');
 }
 
 async function openAccountScreen(page: Page) {

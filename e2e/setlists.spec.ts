@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { SMALL_PHONE_VIEWPORT } from './support/browser';
-import { expect, test } from './support/fixtures';
+import { expect, fillField, tapButton, test } from './support/fixtures';
 import { addSongsToSetlist, createSetlist } from './support/setlists';
 import { createSong } from './support/songs';
 
@@ -116,4 +116,15 @@ test('a date stays on its day west of Greenwich', async ({ openDevice, session }
   await createSetlist(page, { name: 'New Year', date: '2020-01-01', titles: ['River Road'] });
 
   await expect(page.getByText('Wed 1 Jan 2020 · 1 song')).toBeVisible();
+});
+
+test('a year of two digits is refused', async ({ page }) => {
+  await page.goto('/setlists');
+  await tapButton(page, 'New setlist');
+  await fillField(page, 'Name', 'Open mic');
+  await page.getByLabel('Date', { exact: true }).fill('0027-03-06');
+
+  await tapButton(page, 'Create');
+
+  await expect(page.getByText('Type the year with four digits.')).toBeVisible();
 });

@@ -2,15 +2,11 @@ import type { Page } from '@playwright/test';
 
 import { seedSongs } from '../test/server/seedLibrary';
 import { expect, fillField, tapButton, test } from './support/fixtures';
+import { expectSyncStatus } from './support/queries';
 import { createSong } from './support/songs';
 
 let phone: Page;
 let tablet: Page;
-
-function expectSyncStatus(page: Page, status: string) {
-  const name = `Sync status: ${status}`;
-  return expect(page.getByRole('button', { name, exact: true })).toBeVisible();
-}
 
 function expectChart(page: Page, text: string) {
   return expect(page.getByTestId('chart-page').getByText(text)).toBeVisible();

@@ -101,9 +101,9 @@ describe('creating a setlist', () => {
     expect(await findButton('Open mic, 0 songs')).toBeVisible();
   });
 
-  it('requires a name', async () => {
+  it.each(['', '  '])('refuses the blank name %j', async (name) => {
     await openForm();
-    await fillField('Name', '  ');
+    await fillField('Name', name);
 
     await pressButton('Create');
 
