@@ -8,6 +8,8 @@ import {
 import { inferKey, scoreKeyFit } from './keyInference';
 import type { Notation } from './note';
 
+const FLAT_KEYS = ['F', 'Bb', 'Dm', 'Gm', 'Cm', 'Fm'];
+
 /** Decides a song's notation from its chord `symbols`, in playing order. */
 export function detectNotation(symbols: string[]): Notation {
   const chords = [...new Set(symbols)].map(splitChord).filter((chord) => chord !== null);
@@ -24,7 +26,7 @@ export function detectNotation(symbols: string[]): Notation {
 
   const hasGermanSpelling = hasLowercaseMinors || chords.some(isGermanSpelling);
   if (!hasB) return hasGermanSpelling ? 'german' : 'letter';
-  if (!hasGermanSpelling && !isFlatKeyWithB(chords)) return 'letter';
+  if (!hasGermanSpelling && !(suggestsBFlat(chords) && isInFlatKey(symbols))) return 'letter';
   return scoreNotation(symbols, 'german') > scoreNotation(symbols, 'letter') ? 'german' : 'letter';
 }
 
@@ -34,7 +36,7 @@ function isGermanSpelling({ root, suffix }: ChordSpelling): boolean {
 }
 
 /** B beside F or Gm is B flat, unless the song has a chord that B natural belongs with. */
-function isFlatKeyWithB(chords: ChordSpelling[]): boolean {
+function suggestsBFlat(chords: ChordSpelling[]): boolean {
   const impliesBNatural = ({ root, suffix, bass }: ChordSpelling): boolean =>
     root === 'E' ||
     /[#♯]/.test(root) ||
@@ -43,6 +45,11 @@ function isFlatKeyWithB(chords: ChordSpelling[]): boolean {
   const impliesBFlat = ({ root, suffix }: ChordSpelling): boolean =>
     root === 'F' || (root === 'G' && getChordQuality(suffix) === 'minor');
   return chords.some(impliesBFlat) && !chords.some(impliesBNatural);
+}
+
+/** In C or G, a B is a passing chord more often than an unmarked B flat. */
+function isInFlatKey(symbols: string[]): boolean {
+  return FLAT_KEYS.includes(inferKey(symbols, 'german') ?? '');
 }
 
 function scoreNotation(symbols: string[], notation: Notation): number {
