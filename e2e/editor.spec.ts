@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { waitForOfflineShell } from './support/browser';
 import { expect, fillField, tapButton, test } from './support/fixtures';
 import { createSong } from './support/songs';
 
@@ -15,8 +16,12 @@ function getTextBox(locator: Locator) {
   });
 }
 
-test('a new song is in the Library after a reload', async ({ page }) => {
+test('a new song is in the Library after an offline restart', async ({ openDevice, session }) => {
+  const page = await openDevice({ session, serviceWorkers: 'allow' });
   await createSong(page, { title: 'River Road', key: 'G', body: '[G]Down the [C]river road' });
+  await waitForOfflineShell(page);
+
+  await page.context().setOffline(true);
   await page.goto('/');
 
   await expect(page.getByRole('button', { name: /^River Road.*key G$/ })).toBeVisible();

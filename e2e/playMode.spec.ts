@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { range } from 'es-toolkit';
 
-import { expect, tapButton, test } from './support/fixtures';
+import { closeSheet, expect, tapButton, test } from './support/fixtures';
 import { createSetlist } from './support/setlists';
 import { createSong } from './support/songs';
 import { dragFingers } from './support/touch';
@@ -79,4 +79,15 @@ test('auto-scroll moves the chart, and the pedal still advances', async ({ page 
 
   for (let count = 0; count < 4; count++) await page.keyboard.press('PageDown');
   await expectPage(page, 'Page 1 of 1', 'Leave the harbor light on');
+});
+
+test('lyrics-only hides every chord and diagram', async ({ page }) => {
+  await tapZone(page, 'center');
+  await tapButton(page, 'View options');
+  await page.getByRole('switch', { name: 'Lyrics only' }).tap();
+  await closeSheet(page);
+
+  await expect(getPageText(page, 'Mile 1 of')).toBeVisible();
+  await expect(page.getByTestId('current-page')).not.toContainText('G');
+  await expect(page.getByRole('group', { name: 'Chord diagrams' })).toHaveCount(0);
 });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, tapButton, test } from './support/fixtures';
+import { closeSheet, expect, tapButton, test } from './support/fixtures';
 import { createSong } from './support/songs';
 
 /** Measures the glyphs, without the padding that enlarges a chord's touch target. */
@@ -14,14 +14,34 @@ function getTextBounds(page: Page, text: string) {
   });
 }
 
+test('transposes G C D up two semitones to A D E', async ({ page }) => {
+  await createSong(page, { title: 'River Road', key: 'G', body: '[G]Down the [C]river [D]road' });
+
+  await tapButton(page, 'Transpose up');
+  await tapButton(page, 'Transpose up');
+
+  await expect(page.getByTestId('chart-page').getByRole('button')).toHaveText(['A', 'D', 'E']);
+  await expect(page.getByRole('button', { name: 'Key A', exact: true })).toBeVisible();
+});
+
+test('shows G shapes for a song in A with capo 2', async ({ page }) => {
+  await createSong(page, { title: 'River Road', key: 'A', body: '[A]Down the [D]river [E]road' });
+
+  await tapButton(page, 'Capo 0');
+  await page.getByRole('radio', { name: /^Capo 2,/ }).tap();
+  await closeSheet(page);
+
+  await expect(page.getByTestId('chart-page').getByRole('button')).toHaveText(['G', 'C', 'D']);
+  await expect(page.getByText('Capo 2 – play in G')).toBeVisible();
+});
+
 test('keeps the chosen key and capo after a reload', async ({ page }) => {
   await createSong(page, { title: 'River Road', body: '[G]Down the [C]river [D]road we [G]go' });
   await tapButton(page, 'Transpose up');
   await tapButton(page, 'Transpose up');
   await tapButton(page, 'Capo 0');
   await page.getByRole('radio', { name: 'Capo 2, play in G' }).tap();
-  await page.getByRole('button', { name: 'Close' }).tap({ position: { x: 10, y: 10 } });
-  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
+  await closeSheet(page);
   await page.reload();
 
   await expect(page.getByRole('button', { name: 'Key A', exact: true })).toBeVisible();

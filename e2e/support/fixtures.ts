@@ -65,4 +65,11 @@ export function fillField(page: Page, name: string, text: string) {
   return page.getByRole('textbox', { name, exact: true }).fill(text);
 }
 
+export async function closeSheet(page: Page) {
+  await page
+    .getByRole('button', { name: 'Close', exact: true })
+    .tap({ position: { x: 10, y: 10 } });
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
+}
+
 export { expect };
