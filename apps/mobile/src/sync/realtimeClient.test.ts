@@ -40,6 +40,15 @@ it('replaces a connection that stops answering', async () => {
   expect(messageTypes).toEqual(['ready', 'ready']);
 });
 
+it('replaces an open connection on request, without a backoff', async () => {
+  const { messageTypes } = await openClient();
+
+  client.replaceSocket();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(messageTypes).toEqual(['ready', 'ready']);
+});
+
 it('reconnects with a refreshed token', async () => {
   await openClient({ isTokenExpired: true });
 

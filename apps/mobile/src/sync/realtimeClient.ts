@@ -62,10 +62,14 @@ export class RealtimeClient {
   }
 
   /** Skips the rest of the backoff, which partysocket's own `reconnect` would wait out. */
-  reconnectIfClosed(): void {
-    if (this.socket?.readyState !== ReconnectingWebSocket.CLOSED) return;
+  replaceSocket(): void {
+    if (!this.socket) return;
     this.closeSocket();
     this.openSocket();
+  }
+
+  reconnectIfClosed(): void {
+    if (this.socket?.readyState === ReconnectingWebSocket.CLOSED) this.replaceSocket();
   }
 
   /** Drops `message` unless the socket is open. Send the current state again on `ready`. */

@@ -29,17 +29,19 @@ export function SyncProvider({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     if (isExpired) return;
     const { engine, realtimeClient } = clients;
-    const resumeSyncing = (): void => {
-      engine.retrySync();
-      realtimeClient.reconnectIfClosed();
-    };
 
     const unsubscribeFromMessages = realtimeClient.subscribeToMessages(({ type }) => {
       if (type === 'ready' || type === 'library.changed') engine.requestSync();
     });
-    const unsubscribeFromNetwork = network.subscribeToChanges(resumeSyncing);
+    const unsubscribeFromNetwork = network.subscribeToChanges(() => {
+      engine.retrySync();
+      // A socket on the previous connection would seem open until its pings time out.
+      realtimeClient.replaceSocket();
+    });
     const appStateSubscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') resumeSyncing();
+      if (state !== 'active') return;
+      engine.retrySync();
+      realtimeClient.reconnectIfClosed();
     });
     engine.startSyncing();
     realtimeClient.openSocket();
