@@ -64,7 +64,7 @@ test('a shared song reaches a member without its marks', async ({
   await page.getByRole('img', { name: 'Red pen mark' }).waitFor();
   const memberPage = await openDevice({ session: member });
   await memberPage.goto('/');
-  await tapButton(memberPage, /^River Road.*band song$/);
+  await tapButton(memberPage, /^River Road.*band song/);
 
   await expect(memberPage.getByTestId('chart-page')).toContainText('road');
   await expect(memberPage.getByRole('img', { name: /mark$/ })).toHaveCount(0);
@@ -91,7 +91,7 @@ test('a removed member keeps only the songs that they added', async ({
 
   await expect(memberPage.getByText(/no longer in “Tuesday Trio”/)).toBeVisible();
   await expect(getButton(memberPage, /^Shenandoah$/)).toBeVisible();
-  await expect(getButton(memberPage, /band song$/)).toHaveCount(0);
+  await expect(getButton(memberPage, /band song/)).toHaveCount(0);
 });
 
 test('a member takes over the band when the leader deletes their account', async ({

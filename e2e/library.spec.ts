@@ -57,9 +57,9 @@ test('a deleted song returns from Trash', async ({ page }) => {
 
 test('on a tablet, transposing the open song updates its row', async ({ page }) => {
   await page.setViewportSize(TABLET_VIEWPORT);
-  await tapButton(page, 'Ferry Home, key G');
+  await tapButton(page, 'Ferry Home key G');
 
   await tapButton(page, 'Transpose up');
 
-  await expect(page.getByRole('button', { name: 'Ferry Home, key Ab' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Ferry Home key Ab' })).toBeVisible();
 });

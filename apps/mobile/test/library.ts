@@ -9,9 +9,7 @@ export function expectListedTitles(titles: string[]) {
 
 /** FlashList recycles rows, so this is the order on screen only until the list first changes. */
 export function getListedTitles(): string[] {
-  return screen
-    .queryAllByTestId('song-row')
-    .map((row) => row.props.accessibilityLabel.split(', ')[0]);
+  return screen.queryAllByTestId('song-row-title').map((title) => title.props.children);
 }
 
 export async function selectSongs(...titles: string[]) {

@@ -21,8 +21,9 @@ export const KeyBadge = memo(function KeyBadge({
 }: KeyBadgeProps): ReactNode {
   const styles = useStyles();
   const color = isHighlighted ? 'accent' : 'textPrimary';
+  const labelProps = keyName !== null && ({ role: 'img', 'aria-label': `key ${keyName}` } as const);
   return (
-    <View style={[styles.badge, isHighlighted && styles.highlighted, style]}>
+    <View {...labelProps} style={[styles.badge, isHighlighted && styles.highlighted, style]}>
       {keyName === null ? (
         <Icon icon={Music} color="textTertiary" size={18} />
       ) : (

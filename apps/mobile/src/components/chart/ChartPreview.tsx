@@ -4,6 +4,7 @@ import { ScrollView, type StyleProp, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/theme';
 
+import { SCROLL_TAB_INDEX } from '../scrollTabIndex';
 import { ChartPage } from './ChartPage';
 import { type ContinuousLayoutOptions, useContinuousLayout } from './useContinuousLayout';
 import { useMeasuredSize } from './useMeasuredSize';
@@ -25,6 +26,7 @@ export function ChartPreview({ lines, style, ...options }: ChartPreviewProps): R
   return (
     <ScrollView
       nestedScrollEnabled
+      tabIndex={SCROLL_TAB_INDEX}
       alwaysBounceVertical={false}
       keyboardDismissMode="on-drag"
       scrollEventThrottle={32}

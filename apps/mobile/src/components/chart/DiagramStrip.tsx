@@ -2,6 +2,7 @@ import { type ChordShapeOptions, getChordShapes } from '@standlight/core/diagram
 import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { SCROLL_TAB_INDEX } from '../scrollTabIndex';
 import { Text } from '../Text';
 import { ChordDiagram } from './ChordDiagram';
 
@@ -22,6 +23,7 @@ export const DiagramStrip = memo(function DiagramStrip({
       horizontal
       role="group"
       aria-label="Chord diagrams"
+      tabIndex={SCROLL_TAB_INDEX}
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
     >

@@ -6,6 +6,7 @@ import Animated from 'react-native-reanimated';
 
 import { ChartPage } from '@/components/chart/ChartPage';
 import { useRenderRange } from '@/components/chart/useRenderRange';
+import { SCROLL_TAB_INDEX } from '@/components/scrollTabIndex';
 import { spacing, useColors } from '@/theme';
 
 import { AnnotationOverlay } from './AnnotationOverlay';
@@ -50,6 +51,7 @@ export function DrawingArea({
     <>
       <Animated.ScrollView
         ref={scrollRef}
+        tabIndex={SCROLL_TAB_INDEX}
         // In a browser the gesture takes each touch, and the mouse wheel must still scroll.
         scrollEnabled={tool === null || Platform.OS === 'web'}
         scrollEventThrottle={16}

@@ -41,40 +41,39 @@ export const SongRow = memo(function SongRow({
   const { title, artist, tags, keyName, hasAttachments } = song;
   const details = [artist, tags.join(', ')].filter(Boolean).join(' · ');
   const isBandSong = song.libraryId !== useAccount().libraryId;
-  const labelParts = [
-    title,
-    details,
-    keyName && `key ${keyName}`,
-    hasAttachments && 'has files',
-    isBandSong && 'band song',
-  ];
+  // Screen readers speak the content in tree order, so the badge is last and the row is reversed.
   return (
     <Pressable
       testID="song-row"
       role={isChecked === undefined ? 'button' : 'checkbox'}
-      aria-label={labelParts.filter(Boolean).join(', ')}
       aria-checked={isChecked}
       onPress={() => onPress(song)}
       onLongPress={onLongPress && (() => onLongPress(song))}
       onTouchStart={() => onTouchStart?.(song)}
       style={({ pressed }) => [styles.row, isOpen && styles.open, pressed && styles.pressed]}
     >
-      <KeyBadge keyName={keyName} isHighlighted={isOpen || isChecked} />
-      <View style={styles.texts}>
-        <Text variant="rowTitle" numberOfLines={1}>
-          {title}
-        </Text>
-        {lyricQuery !== undefined && <LyricExcerpt songId={song.id} query={lyricQuery} />}
-        {lyricQuery === undefined && details !== '' && (
-          <Text variant="metadata" color="textSecondary" numberOfLines={1}>
-            {details}
+      <View style={styles.content}>
+        <View style={styles.texts}>
+          <Text testID="song-row-title" variant="rowTitle" numberOfLines={1}>
+            {title}
           </Text>
+          {lyricQuery !== undefined && <LyricExcerpt songId={song.id} query={lyricQuery} />}
+          {lyricQuery === undefined && details !== '' && (
+            <Text variant="metadata" color="textSecondary" numberOfLines={1}>
+              {details}
+            </Text>
+          )}
+        </View>
+        {hasAttachments && (
+          <View role="img" aria-label="has files">
+            <Icon icon={Paperclip} color="textTertiary" size={size.smallIcon} />
+          </View>
         )}
+        {isBandSong && <BandMark label="band song" />}
+        {accessory}
+        {isChecked !== undefined && <CheckMark state={isChecked} />}
       </View>
-      {hasAttachments && <Icon icon={Paperclip} color="textTertiary" size={size.smallIcon} />}
-      {isBandSong && <BandMark />}
-      {accessory}
-      {isChecked !== undefined && <CheckMark state={isChecked} />}
+      <KeyBadge keyName={keyName} isHighlighted={isOpen || isChecked} />
     </Pressable>
   );
 });
@@ -82,7 +81,7 @@ export const SongRow = memo(function SongRow({
 const useStyles = createStyles((colors) => ({
   row: {
     minHeight: 66,
-    flexDirection: 'row',
+    flexDirection: 'row-reverse',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
@@ -90,5 +89,6 @@ const useStyles = createStyles((colors) => ({
   },
   open: { backgroundColor: colors.surface },
   pressed: { backgroundColor: colors.surfacePressed },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { flex: 1, gap: 2 },
 }));

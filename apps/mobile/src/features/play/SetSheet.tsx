@@ -65,16 +65,11 @@ interface SetRowProps {
 function SetRow({ item, index, isCurrent, onPress }: SetRowProps): ReactNode {
   const styles = useStyles();
   const keyName = formatItemKey(item);
-  const labelParts = [
-    `${index + 1}. ${item.song.title}`,
-    keyName && `key ${keyName}`,
-    item.note,
-    isCurrent && 'current song',
-  ];
   return (
     <Pressable
       role="button"
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      accessibilityHint={isCurrent ? 'Current song' : undefined}
+      aria-current={isCurrent}
       onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >

@@ -117,7 +117,7 @@ describe('the set sheet', () => {
   it('jumps to a song', async () => {
     await openPlayMode(Object.values(SONGS));
     await pressButton('Song 1 of 4');
-    await pressButton(/^4\. Shenandoah/);
+    await pressButton(/^4 Shenandoah/);
 
     await expectPage('Shenandoah', 'Page 1 of 1');
   });

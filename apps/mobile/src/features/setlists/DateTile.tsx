@@ -13,7 +13,7 @@ interface DateTileProps {
   isHighlighted: boolean;
 }
 
-const TILE_SIZE = 46;
+export const DATE_TILE_SIZE = 46;
 
 export function DateTile({ date, isHighlighted }: DateTileProps): ReactNode {
   const styles = useStyles();
@@ -43,8 +43,8 @@ export function DateTile({ date, isHighlighted }: DateTileProps): ReactNode {
 
 const useStyles = createStyles((colors) => ({
   tile: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
+    width: DATE_TILE_SIZE,
+    height: DATE_TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.md,

@@ -5,6 +5,7 @@ import Play from 'lucide-react-native/icons/play';
 import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { formatCalendarDate } from '@/components/calendarDate';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import type { SetlistSummary } from '@/db/repositories/setlists';
@@ -12,8 +13,7 @@ import { useAccount } from '@/features/auth/AccountContext';
 import { BandMark } from '@/features/band/BandMark';
 import { createStyles, PRESSED_OPACITY, spacing } from '@/theme';
 
-import { DateTile } from './DateTile';
-import { describeSetlist } from './describeSetlist';
+import { DATE_TILE_SIZE, DateTile } from './DateTile';
 
 export interface SetlistRowProps {
   setlist: SetlistSummary;
@@ -32,15 +32,20 @@ export const SetlistRow = memo(function SetlistRow({
   const styles = useStyles();
   const { id, name, date, songCount } = setlist;
   const isBandSetlist = setlist.libraryId !== useAccount().libraryId;
+  const labelParts = [
+    name,
+    formatDetails(setlist),
+    date && formatCalendarDate(date),
+    isBandSetlist && 'band setlist',
+  ];
   return (
     <View style={[styles.row, isSelected && styles.selected]}>
       <Pressable
         role="button"
-        aria-label={`${name}, ${describeSetlist(date, setlist)}${isBandSetlist ? ', band setlist' : ''}`}
+        aria-label={labelParts.filter(Boolean).join(', ')}
         onPress={() => onPress(setlist)}
         style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
       >
-        <DateTile date={date} isHighlighted={isSelected} />
         <View style={styles.texts}>
           <Text variant="rowTitle" numberOfLines={1}>
             {name}
@@ -49,8 +54,12 @@ export const SetlistRow = memo(function SetlistRow({
             {formatDetails(setlist)}
           </Text>
         </View>
-        {isBandSetlist && <BandMark />}
+        {isBandSetlist && <BandMark label="band setlist" />}
       </Pressable>
+      {/* The button's label has the full date, so the tile is not part of its text. */}
+      <View aria-hidden style={styles.tile}>
+        <DateTile date={date} isHighlighted={isSelected} />
+      </View>
       {onPlay && songCount > 0 && (
         <IconButton
           icon={Play}
@@ -79,10 +88,11 @@ const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingLeft: spacing.md,
+    paddingLeft: spacing.md + DATE_TILE_SIZE + spacing.sm,
     paddingRight: spacing.xs,
     paddingVertical: spacing.xs,
   },
   pressed: { opacity: PRESSED_OPACITY },
+  tile: { position: 'absolute', left: spacing.md, pointerEvents: 'none' },
   texts: { flex: 1, gap: 2 },
 }));

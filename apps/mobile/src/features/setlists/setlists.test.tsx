@@ -53,7 +53,9 @@ describe('the list of setlists', () => {
   it('gives the date, song count and length of a setlist', async () => {
     await openList();
 
-    expect(await findButton('Saturday market, Sat 17 Jan 2099 · 4 songs · 15 min')).toBeVisible();
+    expect(
+      await findButton('Saturday market, 2099 · 4 songs · 15 min, Sat 17 Jan 2099'),
+    ).toBeVisible();
   });
 
   it('offers Play only for a setlist that has songs', async () => {

@@ -7,6 +7,7 @@ import { ChartPage } from '@/components/chart/ChartPage';
 import { useContinuousLayout } from '@/components/chart/useContinuousLayout';
 import { useMeasuredSize } from '@/components/chart/useMeasuredSize';
 import { useRenderRange } from '@/components/chart/useRenderRange';
+import { SCROLL_TAB_INDEX } from '@/components/scrollTabIndex';
 import { AnnotationOverlay } from '@/features/annotations/AnnotationOverlay';
 import { useMatchedAnnotations } from '@/features/annotations/useMatchedAnnotations';
 import { useSettings } from '@/features/settings/SettingsProvider';
@@ -49,6 +50,7 @@ export function SongChart({ reader, reservedWidth }: SongChartProps): ReactNode 
   return (
     <ScrollView
       testID="song-scroll-view"
+      tabIndex={SCROLL_TAB_INDEX}
       scrollEventThrottle={32}
       onScroll={(event) => setScrollY(event.nativeEvent.contentOffset.y)}
       onLayout={onLayout}

@@ -94,7 +94,7 @@ describe('filters', () => {
 
     await pressButton(/^Songs\s*2/);
 
-    expect(await findButton(/^River Road.*band song$/)).toBeOnTheScreen();
+    expect(await findButton(/^River Road.*band song/)).toBeOnTheScreen();
     expect(queryButtons(/^Shenandoah/)).toHaveLength(0);
   });
 

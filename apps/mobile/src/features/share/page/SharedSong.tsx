@@ -9,6 +9,7 @@ import { useContinuousLayout } from '@/components/chart/useContinuousLayout';
 import { useMeasuredSize } from '@/components/chart/useMeasuredSize';
 import { useRenderRange } from '@/components/chart/useRenderRange';
 import { Chip } from '@/components/Chip';
+import { SCROLL_TAB_INDEX } from '@/components/scrollTabIndex';
 import { Text } from '@/components/Text';
 import { size, spacing } from '@/theme';
 
@@ -38,6 +39,7 @@ export function SharedSong({ entry, ...viewProps }: SharedSongProps): ReactNode 
   return (
     <>
       <ScrollView
+        tabIndex={SCROLL_TAB_INDEX}
         scrollEventThrottle={32}
         onScroll={(event) => setScrollY(event.nativeEvent.contentOffset.y)}
         onLayout={onLayout}
