@@ -27,6 +27,10 @@
       html {
         overscroll-behavior: none;
       }
+      /* As on a phone, an icon keeps its size beside long text. */
+      svg {
+        flex-shrink: 0;
+      }
     </style>
   </head>
   <body>

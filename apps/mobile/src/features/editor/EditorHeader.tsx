@@ -16,7 +16,13 @@ export function EditorHeader({ title, isSaving, onSave }: EditorHeaderProps): Re
   return (
     <View style={styles.header}>
       <Button variant="plain" label="Cancel" onPress={navigateBack} style={styles.button} />
-      <Text role="heading" variant="heading" numberOfLines={1} style={styles.title}>
+      <Text
+        role="heading"
+        variant="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={styles.title}
+      >
         {title}
       </Text>
       <Button
