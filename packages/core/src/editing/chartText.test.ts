@@ -8,6 +8,21 @@ describe('convertChartText', () => {
     expect(convertChartText({ text, format: 'chordpro' }, 'chordpro')).toBe(text);
   });
 
+  it('shows section blocks as headings above chords over lyrics', () => {
+    const text =
+      '{start_of_verse: Verse 1}\n[G]Row\n{end_of_verse}\n\n{start_of_chorus}\n[C]Home\n{end_of_chorus}';
+    expect(convertChartText({ text, format: 'chordpro' }, 'chordsOverLyrics')).toBe(
+      '[Verse 1]\nG\nRow\n\n[Chorus]\nC\nHome',
+    );
+  });
+
+  it.each([
+    ['has a blank line', '{start_of_chorus}\nRow\n\nHome\n{end_of_chorus}'],
+    ['has a label that names no section', '{start_of_chorus: Everyone}\nRow\n{end_of_chorus}'],
+  ])('keeps the directives of a chorus that %s', (_condition, text) => {
+    expect(convertChartText({ text, format: 'chordpro' }, 'chordsOverLyrics')).toBe(text);
+  });
+
   it('anchors chords over lyrics to their syllables', () => {
     const text = 'G     C\nRow along';
     expect(convertChartText({ text, format: 'chordsOverLyrics' }, 'chordpro')).toBe(

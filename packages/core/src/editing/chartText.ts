@@ -10,6 +10,7 @@ import {
   parseChordsOverLyrics,
 } from '../chart';
 import type { Notation } from '../chords';
+import { replaceBlocksWithHeadings } from './sectionHeadings';
 
 /** A chart in the format in which it was last typed. The other format is always derived from it. */
 export interface ChartText {
@@ -26,7 +27,7 @@ export function convertChartText({ text, format }: ChartText, targetFormat: Char
   if (format === targetFormat) return text;
   return targetFormat === 'chordpro'
     ? formatChordPro(parseChordsOverLyrics(text))
-    : formatChordsOverLyrics(parseChordPro(text));
+    : formatChordsOverLyrics(parseChordPro(replaceBlocksWithHeadings(text)));
 }
 
 /** A null `notation` is detected from the chords. */
