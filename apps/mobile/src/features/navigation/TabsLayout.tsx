@@ -12,17 +12,25 @@ import { buildTabItems, TABS } from './tabItems';
 export function TabsLayout(): ReactNode {
   const hasSidebar = useWidthClass() !== 'compact';
   const Navigation = hasSidebar ? Sidebar : TabBar;
-  useExpiredSessionPrompt();
-  usePendingInvitePrompt();
 
   return (
-    <Tabs
-      screenOptions={{ headerShown: false, tabBarPosition: hasSidebar ? 'left' : 'bottom' }}
-      tabBar={(props) => <Navigation items={buildTabItems(props)} />}
-    >
-      {TABS.map(({ routeName }) => (
-        <Tabs.Screen key={routeName} name={routeName} />
-      ))}
-    </Tabs>
+    <>
+      <FocusPrompts />
+      <Tabs
+        screenOptions={{ headerShown: false, tabBarPosition: hasSidebar ? 'left' : 'bottom' }}
+        tabBar={(props) => <Navigation items={buildTabItems(props)} />}
+      >
+        {TABS.map(({ routeName }) => (
+          <Tabs.Screen key={routeName} name={routeName} />
+        ))}
+      </Tabs>
+    </>
   );
+}
+
+/** Separate from the tabs, so that a change of focus does not render them. */
+function FocusPrompts(): null {
+  useExpiredSessionPrompt();
+  usePendingInvitePrompt();
+  return null;
 }
