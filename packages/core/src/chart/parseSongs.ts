@@ -174,6 +174,12 @@ function extractNames(
   };
 }
 
+/** Removes the `{transpose}` directives above the first chord, and returns their semitones. */
+export function extractHeaderTransposition(chart: Chart): number {
+  const values = extractValues(chart, 'transpose', countHeaderLines(chart.lines));
+  return sumBy(values, parseTransposition) % 12;
+}
+
 function extractKeySettings(
   chart: Chart,
   hasSoundingChords: boolean,
@@ -185,7 +191,7 @@ function extractKeySettings(
   const originalKey = detectSoundingKey(chart);
   extractHeaderValues('key');
   const targetKey = parseKey(extractHeaderValues('transposed_key')[0] ?? '', chart.notation);
-  const semitones = sumBy(extractHeaderValues('transpose'), parseTransposition) % 12;
+  const semitones = extractHeaderTransposition(chart);
   const transpose =
     originalKey && targetKey ? getTransposePreference(originalKey, targetKey).transpose : semitones;
   return { originalKey, transpose, capo: parseCapo(capoText) || null };

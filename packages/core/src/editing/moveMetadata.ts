@@ -9,12 +9,17 @@ import {
 } from '../chart';
 import { isDirective } from '../chart/directives';
 import { countHeaderLines } from '../chart/metadata';
-import { countUtf8Bytes, TAG_DIRECTIVES } from '../chart/parseSongs';
+import { countUtf8Bytes, extractHeaderTransposition, TAG_DIRECTIVES } from '../chart/parseSongs';
 import { readDuration, readTags, readTempo, readTimeSignature } from '../chart/songFields';
 import { parseKey } from '../chords';
 import { MAX_BODY_BYTES } from '../library/limits';
 import { convertChartText } from './chartText';
-import { createSongFormValues, EMPTY_SONG_FIELDS, type SongFormValues } from './songForm';
+import {
+  createSongFormValues,
+  EMPTY_SONG_FIELDS,
+  type SongFields,
+  type SongFormValues,
+} from './songForm';
 
 interface MetadataRule {
   field: keyof SongFormValues;
@@ -79,6 +84,16 @@ export function moveMetadataToFields(
     tags: movedFields.has('tags') ? readTags([...values.tags, ...metadata.tags]) : values.tags,
     body: { text: formatChordPro({ ...chart, lines }), format: 'chordpro' },
   };
+}
+
+/** Moves a header's `{transpose}` out of `body`, to become its writer's preference as on import. */
+export function splitTransposition({ body, notation }: SongFields): {
+  body: string;
+  transpose: number;
+} {
+  const chart = parseChordPro(body, notation);
+  const transpose = extractHeaderTransposition(chart);
+  return { body: transpose === 0 ? body : formatChordPro(chart), transpose };
 }
 
 function findAddedMetadata(

@@ -1,5 +1,10 @@
 import type { ChartFormat } from '@standlight/core';
-import { createSongFormValues, EMPTY_SONG_FIELDS, type SongFields } from '@standlight/core/editing';
+import {
+  createSongFormValues,
+  EMPTY_SONG_FIELDS,
+  type SongFields,
+  splitTransposition,
+} from '@standlight/core/editing';
 
 import type { Reader, Transaction } from '@/db/database';
 import { defineDeviceValue } from '@/db/repositories/deviceValues';
@@ -54,8 +59,13 @@ export async function saveSong(
 ): Promise<SaveResult> {
   const folders = await listFolders(transaction);
   const folderId = folders.find((folder) => folder.id === fields.folderId)?.id ?? null;
-  const result = await writeSong(transaction, baseSong, { ...fields, folderId });
-  if (preference) await updateSongPreference(transaction, result.songId, preference);
+  const { body, transpose } = splitTransposition(fields);
+  const result = await writeSong(transaction, baseSong, { ...fields, body, folderId });
+  const changes =
+    transpose === 0
+      ? preference
+      : { ...preference, transpose, transposeBaseKey: fields.originalKey };
+  if (changes) await updateSongPreference(transaction, result.songId, changes);
   return result;
 }
 

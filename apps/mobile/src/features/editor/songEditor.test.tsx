@@ -93,6 +93,14 @@ describe('a new song', () => {
     ]);
   });
 
+  it("turns a {transpose} in the header into its writer's own key", async () => {
+    const device = await openNewSong();
+    await fillField(BODY_LABEL, '{transpose: 2}\n[G]Row on');
+
+    expect(await saveAndReadSongs(device)).toMatchObject([{ body: '[G]Row on', originalKey: 'G' }]);
+    expect(await screen.findByRole('button', { name: 'Key A' })).toBeVisible();
+  });
+
   it.each([
     ['Title', ' ', 'Enter a title.'],
     ['Tempo', '400', /from 20 to 300/],
