@@ -19,6 +19,14 @@ describe('displaySong', () => {
     expect(formatChordPro(chart)).toContain('[1]Row [6m]on [2m7]home');
   });
 
+  it.each([
+    ['[DO]Row [la]on [re7]home', '[1]Row [6m]on [2m7]home'],
+    ['[do]Row [la]on [rem]home', '[1]Row [6]on [2m]home'],
+  ])('reads lowercase solfège as minor only where case marks it: %s', (body, expected) => {
+    const song = { body, originalKey: 'C', notation: 'solfege' } as const;
+    expect(formatChordPro(displaySong(song, { nashville: true }).chart)).toContain(expected);
+  });
+
   it('lowers the shapes under a capo, and not the sounding key', () => {
     expect(displaySong(SONG, { capo: 5 })).toMatchObject({
       soundingKey: 'G',

@@ -2,6 +2,7 @@ import {
   formatKey,
   formatNashvilleNumber,
   type Key,
+  marksMinorByLowercase,
   normalizeSemitones,
   type Notation,
   parseKey,
@@ -11,6 +12,7 @@ import {
 import { splitChord } from '../chords/chord';
 import { findBracketChords, findCommentChords, replaceTokens } from '../chords/tokens';
 import { findRowChords } from './chordRow';
+import { listChords } from './chordSymbols';
 import { createDirective, getStartedBlock } from './directives';
 import { countHeaderLines, detectWrittenKey } from './metadata';
 import type { Chart, ChartLine, DirectiveLine, Segment } from './model';
@@ -31,8 +33,11 @@ export function transposeChart(chart: Chart, semitones: number, writtenKey?: Key
 
 /** Replaces every chord by its Nashville number in the key that is in force on its line. */
 export function convertToNashville(chart: Chart, writtenKey?: Key | null): Chart {
+  const isCaseSignificant = marksMinorByLowercase(listChords(chart.lines));
   return convertChart(chart, writtenKey, (key) =>
-    createLineConverter((symbol) => formatNashvilleNumber(symbol, key, chart.notation)),
+    createLineConverter((symbol) =>
+      formatNashvilleNumber(symbol, key, chart.notation, isCaseSignificant),
+    ),
   );
 }
 

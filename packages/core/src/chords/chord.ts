@@ -130,28 +130,40 @@ export function parseNoteName(noteName: string, notation: Notation): Note {
 }
 
 /** Parses one chord, ignoring parentheses around it and footnote marks after it. */
-export function parseChord(symbol: string, notation: Notation = 'letter'): Chord | null {
+export function parseChord(
+  symbol: string,
+  notation: Notation = 'letter',
+  isCaseSignificant = false,
+): Chord | null {
   const spelling = splitChordInNotation(symbol, notation);
   if (!spelling) return null;
   return {
     root: parseNoteName(spelling.root, notation),
-    suffix: getExplicitSuffix(spelling, notation),
+    suffix: getExplicitSuffix(spelling, notation, isCaseSignificant),
     bass: spelling.bass ? parseNoteName(spelling.bass, notation) : null,
   };
 }
 
-/** Returns the suffix with the `m` that German and Polish charts imply by a lowercase root. */
-export function getExplicitSuffix(spelling: ChordSpelling, notation: Notation): string {
-  const isImpliedMinor = notation === 'german' && isLowercaseMinor(spelling);
+/**
+ * Returns the suffix with the `m` that a lowercase root implies in German notation, and in any song
+ * for which `isCaseSignificant`, the result of `marksMinorByLowercase`, is true.
+ */
+export function getExplicitSuffix(
+  spelling: ChordSpelling,
+  notation: Notation,
+  isCaseSignificant: boolean,
+): string {
+  const isImpliedMinor = (isCaseSignificant || notation === 'german') && isLowercaseMinor(spelling);
   return isImpliedMinor ? `m${spelling.suffix}` : spelling.suffix;
 }
 
-export function isLowercaseMinor({ root, suffix }: ChordSpelling): boolean {
+function isLowercaseMinor({ root, suffix }: ChordSpelling): boolean {
   return root[0] !== root[0]?.toUpperCase() && /^(?!5)\d*$/.test(suffix);
 }
 
-/** Tells whether a song's distinct `chords` mark minor by case alone: `C a d G`, `DO la re SOL`. */
-export function marksMinorByLowercase(chords: ChordSpelling[]): boolean {
+/** Tells whether a song's chord `symbols` mark minor by case alone: `C a d G`, `DO la re SOL`. */
+export function marksMinorByLowercase(symbols: Iterable<string>): boolean {
+  const chords = [...new Set(symbols)].map(splitChord).filter((chord) => chord !== null);
   const lowercaseChords = chords.filter(isLowercaseMinor);
   const [firstChord] = lowercaseChords;
   if (!firstChord || lowercaseChords.length === chords.length) return false;

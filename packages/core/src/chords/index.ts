@@ -1,4 +1,11 @@
-export { type Chord, type ChordQuality, getChordQuality, isNoChord, parseChord } from './chord';
+export {
+  type Chord,
+  type ChordQuality,
+  getChordQuality,
+  isNoChord,
+  marksMinorByLowercase,
+  parseChord,
+} from './chord';
 export * from './key';
 export { inferKey } from './keyInference';
 export * from './notationDetection';

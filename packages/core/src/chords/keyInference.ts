@@ -1,10 +1,9 @@
 import {
   type ChordQuality,
   getChordQuality,
-  isLowercaseMinor,
+  getExplicitSuffix,
   marksMinorByLowercase,
   parseNoteName,
-  splitChord,
   splitChordInNotation,
 } from './chord';
 import { getTonic, isMinorKey, type Key, listKeys } from './key';
@@ -48,16 +47,14 @@ function countTriads(symbols: string[], notation: Notation): Triad[] {
   const counts = new Map<string, number>();
   for (const symbol of symbols) counts.set(symbol, (counts.get(symbol) ?? 0) + 1);
 
-  const chords = [...counts.keys()].map(splitChord).filter((chord) => chord !== null);
-  const isCaseSignificant = notation === 'german' || marksMinorByLowercase(chords);
+  const isCaseSignificant = marksMinorByLowercase(counts.keys());
   const triads: Triad[] = [];
   counts.forEach((count, symbol) => {
     const chord = splitChordInNotation(symbol, notation);
     if (!chord) return;
     triads.push({
       pitchClass: getPitchClass(parseNoteName(chord.root, notation)),
-      quality:
-        isCaseSignificant && isLowercaseMinor(chord) ? 'minor' : getChordQuality(chord.suffix),
+      quality: getChordQuality(getExplicitSuffix(chord, notation, isCaseSignificant)),
       frequency: count / symbols.length,
       tonicBonus:
         (symbol === symbols[0] ? FIRST_CHORD_BONUS : 0) +

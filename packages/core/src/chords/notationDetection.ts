@@ -20,7 +20,7 @@ export function detectNotation(symbols: string[]): Notation {
   if (noteNames.has('H') || noteNames.has('h')) return 'german';
 
   const hasB = noteNames.has('B') || noteNames.has('b');
-  const hasLowercaseMinors = marksMinorByLowercase(chords);
+  const hasLowercaseMinors = marksMinorByLowercase(symbols);
   if (hasLowercaseMinors && !hasB) return 'german';
   if (noteNames.has('Bb') || noteNames.has('B♭') || noteNames.has('Bes')) return 'letter';
 

@@ -40,6 +40,7 @@ export function formatNashvilleNumber(
   symbol: string,
   key: Key,
   notation: Notation = 'letter',
+  isCaseSignificant = false,
 ): string {
   const spelling = splitChordInNotation(symbol, notation);
   if (!spelling) return symbol;
@@ -47,7 +48,7 @@ export function formatNashvilleNumber(
   const formatDegree = (noteName: string): string =>
     DEGREE_BY_SEMITONES[getPitchClass(parseNoteName(noteName, notation) - getTonic(key))] ?? '';
   const { opening, root, slash, bass, closing } = spelling;
-  const explicitSuffix = getExplicitSuffix(spelling, notation);
+  const explicitSuffix = getExplicitSuffix(spelling, notation, isCaseSignificant);
   // Without parentheses, G7 in C would read as fifty-seven.
   const suffix = /^\d/.test(explicitSuffix) ? `(${explicitSuffix})` : explicitSuffix;
   return opening + formatDegree(root) + suffix + slash + (bass && formatDegree(bass)) + closing;

@@ -24,6 +24,8 @@ export interface ChordShape {
 export interface ChordShapeOptions {
   instrument: Instrument;
   notation?: Notation;
+  /** The song's result of `marksMinorByLowercase`. */
+  isCaseSignificant?: boolean;
   /** The song's `{define}` directives. */
   definitions?: readonly ChordDefinition[];
   isLeftHanded?: boolean;
@@ -59,9 +61,9 @@ function listVoicings(
   tones: ChordTones | null,
   options: ChordShapeOptions,
 ): Voicing[] {
-  const { instrument, notation = 'letter', definitions = [] } = options;
+  const { instrument, notation = 'letter', isCaseSignificant, definitions = [] } = options;
   const ownDefinitions = definitions.filter(({ name }) => {
-    const definedTones = getChordTones(name, notation);
+    const definedTones = getChordTones(name, notation, isCaseSignificant);
     // A marked name, such as G*, is a second shape that only its own spelling refers to.
     if (!tones || !definedTones || FOOTNOTE_MARK_PATTERN.test(name)) return name === symbol;
     return getChordId(definedTones) === getChordId(tones);
@@ -102,7 +104,8 @@ function mirrorShape(shape: ChordShape): ChordShape {
  * alternatives. The result is empty for `N.C.` and for an unknown chord that is not defined.
  */
 export function getChordShapes(symbol: string, options: ChordShapeOptions): ChordShape[] {
-  const voicings = listVoicings(symbol, getChordTones(symbol, options.notation), options);
+  const tones = getChordTones(symbol, options.notation, options.isCaseSignificant);
+  const voicings = listVoicings(symbol, tones, options);
   const shapes = uniqBy(voicings, String).map(createShape);
   return options.isLeftHanded ? shapes.map(mirrorShape) : shapes;
 }

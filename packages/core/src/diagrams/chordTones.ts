@@ -13,8 +13,12 @@ export interface ChordTones {
 }
 
 /** Returns the notes of `symbol`, or null if it is no chord or its suffix is unknown. */
-export function getChordTones(symbol: string, notation: Notation = 'letter'): ChordTones | null {
-  const chord = parseChord(symbol, notation);
+export function getChordTones(
+  symbol: string,
+  notation: Notation = 'letter',
+  isCaseSignificant = false,
+): ChordTones | null {
+  const chord = parseChord(symbol, notation, isCaseSignificant);
   const formula = chord && parseChordFormula(chord.suffix, notation);
   if (!chord || !formula) return null;
 

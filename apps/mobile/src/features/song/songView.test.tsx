@@ -219,6 +219,13 @@ describe('chord diagrams', () => {
     expect(await findDiagram('C: muted, 3, 2, open, 1, open')).toBeOnTheScreen();
   });
 
+  it('shows a lowercase solfège chord as minor in a song that marks minor by case', async () => {
+    await openSong({ body: '[DO]Row [la]on [SOL]home', originalKey: 'C', notation: 'solfege' });
+    await pressButton('la');
+
+    expect(await findDiagram('la: muted, open, 2, 2, 1, open')).toBeOnTheScreen();
+  });
+
   it('says when a chord has no diagram', async () => {
     await openSong({ body: '[G]Row [E7z]on' });
     await pressButton('E7z');

@@ -1,4 +1,10 @@
-import { displaySong, getChordDefinitions, listChords, type ReadingLine } from '@standlight/core';
+import {
+  displaySong,
+  getChordDefinitions,
+  listChords,
+  marksMinorByLowercase,
+  type ReadingLine,
+} from '@standlight/core';
 import { useMemo } from 'react';
 
 import type { DiagramStripProps } from '@/components/chart/DiagramStrip';
@@ -19,11 +25,17 @@ export function useSongDiagrams({ song, display, preference }: SongReading): Son
     const { chart, lines } = nashville
       ? displaySong(song, { capo: display.capo }, display.soundingKey)
       : display;
-    const definitions = getChordDefinitions(chart);
+    const chords = listChords(lines);
     return {
       letterLines: lines,
-      chords: listChords(lines),
-      options: { instrument, isLeftHanded, definitions, notation: song.notation },
+      chords,
+      options: {
+        instrument,
+        isLeftHanded,
+        definitions: getChordDefinitions(chart),
+        notation: song.notation,
+        isCaseSignificant: marksMinorByLowercase(chords),
+      },
     };
   }, [song, display, instrument, nashville, isLeftHanded]);
 }
