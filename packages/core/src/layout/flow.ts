@@ -1,4 +1,4 @@
-import { createGridRows } from './gridRows';
+import { draftGridRows, type GridRowDraft } from './gridRows';
 import type { LayoutItem } from './items';
 import type { MeasureText } from './measureText';
 import {
@@ -10,7 +10,7 @@ import {
 } from './metrics';
 import { createTabSystems } from './tabRows';
 import { createLyricMeasurer } from './tokens';
-import type { GridRow, TextRow } from './types';
+import type { TextRow } from './types';
 import { createTextRows, draftLyricRows, type LyricRowDraft } from './wrappedRows';
 
 /** How suitable the top of a row is for a column break; higher is better. */
@@ -22,7 +22,7 @@ export const BREAK_PRIORITY = {
   betweenSections: 4,
 };
 
-type RowDraft = LyricRowDraft | TextRow | GridRow;
+export type RowDraft = LyricRowDraft | TextRow | GridRowDraft;
 
 /** A row in a single column of unlimited height. */
 export interface FlowRow {
@@ -32,12 +32,6 @@ export interface FlowRow {
   bottom: number;
   breakPriority: number;
   chorusIndex: number | null;
-}
-
-export interface Flow {
-  rows: FlowRow[];
-  /** The share of lyric lines that take more than one row, 0 to 1. */
-  wrappedShare: number;
 }
 
 /** Returns the item's rows, in groups that a column break should not divide. */
@@ -55,7 +49,7 @@ function createRowGroups(
     case 'comment':
       return [createTextRows('comment', content.line, width, createCommentStyle(fontSize))];
     case 'grid':
-      return createGridRows(content.lines, width, fontSize, createLyricMeasurer(measureText));
+      return draftGridRows(content.lines, width, fontSize, createLyricMeasurer(measureText));
     case 'tab':
       return createTabSystems(content.lines, width, fontSize, measureText);
   }
@@ -88,11 +82,9 @@ export function createFlow(
   width: number,
   fontSize: number,
   measureText: MeasureText,
-): Flow {
+): FlowRow[] {
   const rows: FlowRow[] = [];
   let y = 0;
-  let lyricLineCount = 0;
-  let wrappedLineCount = 0;
   items.forEach((item, index) => {
     const { chorusIndex, content } = item;
     const padding = getPadding(item) * fontSize;
@@ -109,9 +101,7 @@ export function createFlow(
       }
       gap = content.type === 'tab' ? SECTION_GAP : LINE_GAP;
       breakPriority = BREAK_PRIORITY.betweenLines;
-      if (content.type === 'lyric') lyricLineCount++;
-      if (content.type === 'lyric' && group.length > 1) wrappedLineCount++;
     }
   });
-  return { rows, wrappedShare: wrappedLineCount / Math.max(1, lyricLineCount) };
+  return rows;
 }

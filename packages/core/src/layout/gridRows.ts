@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk, compact } from 'es-toolkit';
 
 import {
   BAR_PADDING,
@@ -30,6 +30,14 @@ interface GridGeometry {
   barsPerRow: number;
 }
 
+/** A grid row before its cells and shapes are built, which fitting does only for the size that it keeps. */
+export interface GridRowDraft extends Pick<GridRow, 'kind' | 'lineIndex' | 'x' | 'y' | 'height'> {
+  bars: MeasuredBar[];
+  geometry: GridGeometry;
+  prefixCell?: LayoutGridCell;
+  suffixCell?: LayoutGridCell;
+}
+
 function findMax(values: number[]): number {
   return values.reduce((max, value) => Math.max(max, value), 0);
 }
@@ -40,39 +48,45 @@ function getBarsPerRow(barCount: number, capacity: number): number {
   return 2 ** Math.floor(Math.log2(Math.max(1, capacity)));
 }
 
-function createBarRow(lineIndex: number, bars: MeasuredBar[], geometry: GridGeometry): GridRow {
-  const { width, fontSize, measurer, prefixWidth, barWidth } = geometry;
-  const height = GRID_HEIGHT * fontSize;
+function draftBarRow(lineIndex: number, bars: MeasuredBar[], geometry: GridGeometry): GridRowDraft {
+  const height = GRID_HEIGHT * geometry.fontSize;
+  return { kind: 'grid', lineIndex, x: 0, y: 0, height, bars, geometry };
+}
+
+export function completeGridRow(draft: GridRowDraft): GridRow {
+  const { kind, lineIndex, x, y, height, bars } = draft;
+  const { width, fontSize, measurer, prefixWidth, barWidth } = draft.geometry;
   const getRange = (index: number): [number, number] => [
     prefixWidth + index * barWidth,
     prefixWidth + (index + 1) * barWidth,
   ];
+  const barCells = bars.flatMap((bar, index) =>
+    positionCells(bar, getRange(index), fontSize, measurer.symbolGap * fontSize),
+  );
   return {
-    kind: 'grid',
+    kind,
     lineIndex,
     isRightToLeft: false,
-    x: 0,
-    y: 0,
+    x,
+    y,
     width,
     height,
     style: { ...createChordStyle(fontSize), lineHeight: height },
-    cells: bars.flatMap((bar, index) =>
-      positionCells(bar, getRange(index), fontSize, measurer.symbolGap * fontSize),
-    ),
+    cells: compact([draft.prefixCell, ...barCells, draft.suffixCell]),
     shapes: bars.flatMap((bar, index) =>
       createBarShapes(bar, getRange(index), fontSize, index === bars.length - 1),
     ),
   };
 }
 
-function createLineRows(
+function draftLineRows(
   line: GridLine,
   bars: MeasuredBar[],
   geometry: GridGeometry,
-): (GridRow | TextRow)[] {
+): (GridRowDraft | TextRow)[] {
   const { lineIndex, prefix, suffix } = line;
   const { width, fontSize, measurer, prefixWidth, suffixWidth, barWidth, barsPerRow } = geometry;
-  const barRows = chunk(bars, barsPerRow).map((row) => createBarRow(lineIndex, row, geometry));
+  const barRows = chunk(bars, barsPerRow).map((row) => draftBarRow(lineIndex, row, geometry));
   const prefixRow = prefix && prefixWidth > 0 ? barRows[0] : undefined;
   const suffixRow = suffix && suffixWidth > 0 ? barRows.at(-1) : undefined;
 
@@ -80,8 +94,8 @@ function createLineRows(
     return { text, isChord: false, x, width: measurer.measureSymbol(text) * fontSize };
   };
   const lastBarEnd = prefixWidth + (bars.length % barsPerRow || barsPerRow) * barWidth;
-  prefixRow?.cells.unshift(createCell(prefix, 0));
-  suffixRow?.cells.push(createCell(suffix, lastBarEnd + BAR_PADDING * fontSize));
+  if (prefixRow) prefixRow.prefixCell = createCell(prefix, 0);
+  if (suffixRow) suffixRow.suffixCell = createCell(suffix, lastBarEnd + BAR_PADDING * fontSize);
 
   const createCommentRows = (text: string): TextRow[] => {
     const comment = createTokenizedLine(lineIndex, tokenizeText(text, measurer), measurer, false);
@@ -95,12 +109,12 @@ function createLineRows(
 }
 
 /** Returns the rows of each line of a grid. All bars have the same width. */
-export function createGridRows(
+export function draftGridRows(
   lines: GridLine[],
   width: number,
   fontSize: number,
   measurer: TokenMeasurer,
-): (GridRow | TextRow)[][] {
+): (GridRowDraft | TextRow)[][] {
   const getMarginWidth = (texts: string[]): number => {
     const textWidth = findMax(texts.map(measurer.measureSymbol));
     const marginWidth = (textWidth + BAR_PADDING) * fontSize;
@@ -123,5 +137,5 @@ export function createGridRows(
   );
 
   const geometry = { width, fontSize, measurer, prefixWidth, suffixWidth, barWidth, barsPerRow };
-  return measuredLines.map(({ line, bars }) => createLineRows(line, bars, geometry));
+  return measuredLines.map(({ line, bars }) => draftLineRows(line, bars, geometry));
 }

@@ -1,5 +1,6 @@
 import type { ReadingLine } from '../chart';
-import type { FlowRow } from './flow';
+import type { FlowRow, RowDraft } from './flow';
+import { completeGridRow } from './gridRows';
 import { createItems } from './items';
 import { measureText as measureBundledFonts } from './measureText';
 import {
@@ -12,7 +13,7 @@ import {
 } from './metrics';
 import { choosePagination, groupPages, paginateItems, type Pagination } from './pagination';
 import { createLyricMeasurer } from './tokens';
-import type { ChartLayout, LayoutOptions, LayoutPage, RoundedRect, Size } from './types';
+import type { ChartLayout, LayoutOptions, LayoutPage, LayoutRow, RoundedRect, Size } from './types';
 import { completeLyricRow } from './wrappedRows';
 
 /** In em. A viewport that is not measured yet, and so has size 0, is laid out at this size. */
@@ -28,6 +29,11 @@ function createBlocks(column: FlowRow[], x: number, width: number): RoundedRect[
     blocks.set(chorusIndex, { x, y, width, height: bottom - columnTop - y, radius: BLOCK_RADIUS });
   }
   return [...blocks.values()];
+}
+
+function completeRow(draft: RowDraft, fontSize: number): LayoutRow {
+  if (draft.kind === 'lyric') return completeLyricRow(draft, fontSize);
+  return draft.kind === 'grid' ? completeGridRow(draft) : draft;
 }
 
 /** Moves the rows of `columns` from flow coordinates to page coordinates. */
@@ -46,7 +52,7 @@ function createPage(
     for (const { row } of column) {
       row.x += x;
       row.y -= columnTop;
-      page.rows.push(row.kind === 'lyric' ? completeLyricRow(row, fontSize) : row);
+      page.rows.push(completeRow(row, fontSize));
     }
   });
   return page;

@@ -1,4 +1,4 @@
-import { chunk, range } from 'es-toolkit';
+import { chunk, minBy, range } from 'es-toolkit';
 
 import { splitColumns } from './columns';
 import { BREAK_PRIORITY, createFlow, type FlowRow } from './flow';
@@ -6,6 +6,7 @@ import type { LayoutItem } from './items';
 import type { MeasureText } from './measureText';
 import { COLUMN_GAP } from './metrics';
 import type { LineRange, Size } from './types';
+import { isLyricWrapped } from './wrappedRows';
 
 /** In em; about 30 characters. */
 const MIN_COLUMN_WIDTH = 14;
@@ -28,7 +29,6 @@ export interface Pagination {
   columnWidth: number;
   columns: FlowRow[][];
   pageCount: number;
-  wrappedShare: number;
 }
 
 function getColumnWidth(width: number, columnCount: number): number {
@@ -41,11 +41,11 @@ export function paginateItems(
   columnCount: number,
 ): Pagination {
   const columnWidth = getColumnWidth(width, columnCount);
-  const { rows, wrappedShare } = createFlow(items, columnWidth, fontSize, measureText);
+  const rows = createFlow(items, columnWidth, fontSize, measureText);
   const fitsOneColumn = (rows.at(-1)?.bottom ?? 0) <= height;
   const columns = fitsOneColumn ? [rows] : splitColumns(rows, height, columnCount);
   const pageCount = Math.ceil(columns.length / columnCount);
-  return { fontSize, columnCount, columnWidth, columns, pageCount, wrappedShare };
+  return { fontSize, columnCount, columnWidth, columns, pageCount };
 }
 
 /** Returns the columns of each page, with the page break that `focusLines` may need. */
@@ -67,8 +67,26 @@ export function groupPages(
   );
 }
 
-function hasAcceptableWrapping(candidate: Pagination, base: Pagination): boolean {
-  return candidate.wrappedShare <= Math.max(base.wrappedShare, MAX_WRAPPED_SHARE);
+/** Returns the share of lyric lines that wrap, 0 to 1. It rules a format out before rows are built. */
+function getWrappedShare(
+  { items, width }: PaginationInput,
+  fontSize: number,
+  columnCount: number,
+): number {
+  const columnWidth = getColumnWidth(width, columnCount);
+  let lyricCount = 0;
+  let wrappedCount = 0;
+  items.forEach(({ content }) => {
+    if (content.type !== 'lyric') return;
+    lyricCount++;
+    if (isLyricWrapped(content.line, columnWidth, fontSize)) wrappedCount++;
+  });
+  return wrappedCount / Math.max(1, lyricCount);
+}
+
+/** Returns the share of wrapped lines that a format may have to replace the given one. */
+function getMaxWrappedShare(input: PaginationInput, fontSize: number, columnCount: number): number {
+  return Math.max(getWrappedShare(input, fontSize, columnCount), MAX_WRAPPED_SHARE);
 }
 
 function countBreaksBelow({ columns }: Pagination, priority: number): number {
@@ -79,7 +97,6 @@ function countBreaksBelow({ columns }: Pagination, priority: number): number {
 function isAcceptableFit(candidate: Pagination, base: Pagination): boolean {
   return (
     candidate.pageCount <= base.pageCount &&
-    hasAcceptableWrapping(candidate, base) &&
     Object.values(BREAK_PRIORITY).every(
       (priority) => countBreaksBelow(candidate, priority) <= countBreaksBelow(base, priority),
     )
@@ -90,16 +107,29 @@ function fitsHeight({ columns }: Pagination, height: number): boolean {
   return columns.every((rows) => (rows.at(-1)?.bottom ?? 0) - (rows[0]?.top ?? 0) <= height);
 }
 
-/** Finds the largest acceptable whole font size by binary search; returns `base` if none is. */
-function maximizeFontSize(input: PaginationInput, base: Pagination): Pagination {
-  let best = base;
-  let low = Math.floor(base.fontSize) + 1;
+/**
+ * Finds the largest acceptable whole font size for the columns of `base` by binary search. Returns
+ * `previousBest` if none is larger than its size.
+ */
+function maximizeFontSize(
+  input: PaginationInput,
+  base: Pagination,
+  previousBest: Pagination,
+): Pagination {
+  const { columnCount } = base;
+  const maxWrappedShare = getMaxWrappedShare(input, base.fontSize, columnCount);
+  let best = previousBest;
+  let low = Math.floor(best.fontSize) + 1;
   let high = Math.floor(Math.min(base.fontSize * MAX_FITTED_SCALE, MAX_FITTED_FONT_SIZE));
   while (low <= high) {
     // Most songs gain only a few points, so a probe at most doubles the gain found so far.
-    const fontSize = Math.floor(Math.min((low + high) / 2, low + best.fontSize - base.fontSize));
-    const candidate = paginateItems(input, fontSize, base.columnCount);
-    if (isAcceptableFit(candidate, base) && fitsHeight(candidate, input.height)) {
+    const fontSize = Math.floor(
+      Math.min((low + high) / 2, low + best.fontSize - previousBest.fontSize),
+    );
+    const candidate =
+      getWrappedShare(input, fontSize, columnCount) <= maxWrappedShare &&
+      paginateItems(input, fontSize, columnCount);
+    if (candidate && isAcceptableFit(candidate, base) && fitsHeight(candidate, input.height)) {
       best = candidate;
       low = fontSize + 1;
     } else {
@@ -116,15 +146,16 @@ export function choosePagination(
   canGrow: boolean,
 ): Pagination {
   const singleColumn = paginateItems(input, fontSize, 1);
+  const maxWrappedShare = getMaxWrappedShare(input, fontSize, 1);
   const multiColumn = range(2, MAX_COLUMN_COUNT + 1)
     .filter((count) => getColumnWidth(input.width, count) >= MIN_COLUMN_WIDTH * fontSize)
-    .map((count) => paginateItems(input, fontSize, count))
-    .filter((candidate) => hasAcceptableWrapping(candidate, singleColumn));
+    .filter((count) => getWrappedShare(input, fontSize, count) <= maxWrappedShare)
+    .map((count) => paginateItems(input, fontSize, count));
 
   const candidates = [singleColumn, ...multiColumn];
-  const minPageCount = Math.min(...candidates.map((candidate) => candidate.pageCount));
+  const shortest = minBy(candidates, (candidate) => candidate.pageCount) ?? singleColumn;
+  if (!canGrow) return shortest;
   return candidates
-    .filter((candidate) => candidate.pageCount === minPageCount)
-    .map((candidate) => (canGrow ? maximizeFontSize(input, candidate) : candidate))
-    .reduce((best, candidate) => (candidate.fontSize > best.fontSize ? candidate : best));
+    .filter((candidate) => candidate.pageCount === shortest.pageCount)
+    .reduce((best, candidate) => maximizeFontSize(input, candidate, best), shortest);
 }

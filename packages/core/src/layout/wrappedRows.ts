@@ -89,6 +89,10 @@ function hasText(token: Token): boolean {
   return token.text.trim() !== '';
 }
 
+export function isLyricWrapped(line: TokenizedLine, width: number, fontSize: number): boolean {
+  return wrapTokens(line, width / fontSize, WRAP_INDENT).length > 1;
+}
+
 export function draftLyricRows(
   line: TokenizedLine,
   width: number,
