@@ -44,13 +44,25 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(database_url: str) -> AsyncEngine:
+def create_database_engine(database_url: str, **options: str | int) -> AsyncEngine:
     return create_async_engine(
         parse_database_url(database_url),
         pool_pre_ping=True,
         # Bound parameters contain charts and token hashes, which must stay out of logs.
         hide_parameters=True,
         connect_args=CONNECTION_OPTIONS,
+        **options,
+    )
+
+
+def create_socket_engine(database_url: str) -> AsyncEngine:
+    """Create the pool for the WebSockets' reads, which must not wait for a long sync request."""
+    return create_database_engine(
+        database_url,
+        # Each read is one statement, so BEGIN and ROLLBACK would double its round trips.
+        isolation_level="AUTOCOMMIT",
+        # An overflow connection is opened for one query, which takes longer than waiting.
+        max_overflow=0,
     )
 
 

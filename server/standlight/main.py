@@ -14,7 +14,7 @@ from standlight.auth.router import router as auth_router
 from standlight.bands.router import router as bands_router
 from standlight.body_limit import BodyTooLargeError, add_body_limit
 from standlight.config import Settings
-from standlight.database import create_database_engine, create_session_factory
+from standlight.database import create_database_engine, create_session_factory, create_socket_engine
 from standlight.errors import (
     InvalidRequestError,
     UnavailableError,
@@ -57,14 +57,17 @@ ROUTERS: list[APIRouter] = [
 async def open_connections(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
     engine = create_database_engine(settings.database_url)
+    socket_engine = create_socket_engine(settings.database_url)
     redis = create_redis(settings)
     app.state.session_factory = create_session_factory(engine)
+    app.state.socket_session_factory = create_session_factory(socket_engine)
     app.state.redis = redis
     app.state.rate_limit_strategy = create_rate_limit_strategy(settings, redis)
     async with open_connection_hub(redis, settings) as connection_hub:
         app.state.connection_hub = connection_hub
         yield
     await redis.aclose(close_connection_pool=True)
+    await socket_engine.dispose()
     await engine.dispose()
 
 

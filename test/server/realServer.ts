@@ -89,7 +89,7 @@ export async function startRealServer(settings: Record<string, string> = {}): Pr
     const url = `http://127.0.0.1:${port}`;
     let child: ChildProcess;
     const startProcess = async (): Promise<void> => {
-      child = spawnModule('uvicorn', 'standlight.asgi:app', `--port=${port}`, '--log-level=warning');
+      child = spawnModule('uvicorn', 'standlight.asgi:app', `--port=${port}`, '--ws-per-message-deflate=false', '--log-level=warning');
       await retryUntilSuccess(() => fetch(`${url}/health`));
     };
     await startProcess();

@@ -46,7 +46,7 @@ class SocketService:
         self._websocket = websocket
         self._settings: Settings = websocket.app.state.settings
         # A session per query, because an open socket must not hold a database connection.
-        self._session_factory: SessionFactory = websocket.app.state.session_factory
+        self._session_factory: SessionFactory = websocket.app.state.socket_session_factory
         self._hub: ConnectionHub = websocket.app.state.connection_hub
 
     async def serve_socket(self) -> None:

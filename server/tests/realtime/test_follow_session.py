@@ -1,3 +1,4 @@
+from contextlib import AsyncExitStack
 from uuid import UUID, uuid4
 
 from standlight.auth.models import User
@@ -5,6 +6,8 @@ from standlight.follow import models, store
 from standlight.realtime import connection
 from tests.support.follow import build_end, build_update, query_sessions, query_states, send_update
 from tests.support.sockets import receive_message, send_message, serve_sockets_in_subprocess
+
+REQUEST_POOL_SIZE = 15
 
 
 async def receive_follower_ids(socket):
@@ -17,6 +20,18 @@ async def test_a_member_receives_the_update(open_socket, band):
     update = await send_update(leader, band, entryId=str(uuid4()), keyOverride="Bb", page=2)
 
     assert await receive_message(member) == update
+
+
+async def test_an_update_arrives_while_requests_hold_every_connection(app, open_socket, band):
+    leader, member = await open_socket(band.leader), await open_socket(band.member)
+    async with AsyncExitStack() as exit_stack:
+        for _ in range(REQUEST_POOL_SIZE):
+            session = await exit_stack.enter_async_context(app.state.session_factory())
+            await session.connection()
+
+        update = await send_update(leader, band)
+
+        assert await receive_message(member) == update
 
 
 async def test_a_late_member_gets_the_latest_update(open_socket, band):
