@@ -11,7 +11,7 @@ import type { ChartLine } from './model';
 import { parseSectionLabel } from './sectionLabel';
 import { parseSegments } from './segments';
 import { parseSourceLines, splitLines } from './sourceLines';
-import { isFingeringLine, isTabLine } from './tablature';
+import { isFingeringLine, isFingeringRow, isStringNameRow, isTabLine } from './tablature';
 import { parseTrailingChords } from './trailingChords';
 
 export type LineKind = 'chords' | 'lyric' | 'label' | 'tab' | 'directive' | 'hidden' | 'blank';
@@ -50,7 +50,8 @@ export function classifyLines(text: string, overrides: LineOverrides = {}): Clas
       ? classifyLine(line)
       : { kind: line.type, text: line.text, chartLines: [line] },
   );
-  return convertTrailingChords(convertHeaderFields(extendTabStaves(resolveAmbiguousRows(lines))))
+  const resolvedLines = extendTabStaves(resolveAmbiguousRows(lines)).map(extendChordLegend);
+  return convertTrailingChords(convertHeaderFields(resolvedLines))
     .map(revealNumberLyric)
     .map(convertPlayingInstruction)
     .map((line, index) => applyOverride(line, overrides[index]));
@@ -207,6 +208,21 @@ function extendTabStaves(sourceLines: ClassifiedLine[]): ClassifiedLine[] {
     }
   }
   return lines;
+}
+
+/** Keeps a whole legend as written, since a transposed name would label the wrong fingering. */
+function extendChordLegend(
+  line: ClassifiedLine,
+  index: number,
+  lines: ClassifiedLine[],
+): ClassifiedLine {
+  const { text } = line;
+  const nextText = lines[index + 1]?.text ?? '';
+  const isInLegend =
+    (line.row && isFingeringRow(nextText)) ||
+    (lines[index - 1]?.row && isFingeringRow(text)) ||
+    (isStringNameRow(text) && isFingeringLine(nextText));
+  return isInLegend ? { kind: 'tab', text } : line;
 }
 
 function applyOverride(line: ClassifiedLine, kind?: 'chords' | 'lyric'): ClassifiedLine {

@@ -57,12 +57,17 @@ describe('parseChordsOverLyrics', () => {
     },
   );
 
-  it.each(['e|--0--2\\0--|\nB|--1--3/5--|', '   G\ne|--3--|', 'E|-0-|', 'G: 320003'])(
-    'keeps "%s" verbatim as tablature',
-    (text) => {
-      expect(convertText(text)).toBe(`{start_of_tab}\n${text}\n{end_of_tab}`);
-    },
-  );
+  it.each([
+    'e|--0--2\\0--|\nB|--1--3/5--|',
+    '   G\ne|--3--|',
+    'E|-0-|',
+    'G: 320003',
+    'G      C\n320003 x32010',
+    '  EADGBe\nG 320003',
+    '  E A D G B E\nG 3 2 0 0 0 3',
+  ])('keeps "%s" verbatim as tablature', (text) => {
+    expect(convertText(text)).toBe(`{start_of_tab}\n${text}\n{end_of_tab}`);
+  });
 
   it('keeps the verse that a license footer directly follows', () => {
     expect(convertText('Morning fills the valley\nCCLI Song # 0000000\n© 2020 Example Music')).toBe(
