@@ -1,1 +1,1 @@
-export { TrashScreen as default } from '@/features/library/TrashScreen';
+export { TrashScreen as default } from '@/features/library/trash/TrashScreen';

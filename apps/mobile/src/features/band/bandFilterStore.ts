@@ -1,7 +1,10 @@
 import { create } from 'zustand';
 
 import type { Band } from '@/db/schema';
-import { setFolderFilter, useFolderFilterStore } from '@/features/library/folderFilterStore';
+import {
+  setFolderFilter,
+  useFolderFilterStore,
+} from '@/features/library/folders/folderFilterStore';
 
 import { useBand } from './useBands';
 

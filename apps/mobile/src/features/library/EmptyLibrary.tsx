@@ -10,7 +10,7 @@ import { SyncBanner } from '@/features/sync/SyncBanner';
 import { SyncStatusButton } from '@/features/sync/SyncStatusButton';
 
 import { buildAddSongActions } from './addSongActions';
-import { useTrashItems } from './useTrashItems';
+import { useTrashItems } from './trash/useTrashItems';
 
 export function EmptyLibrary(): ReactNode {
   const { data: trashItems = [] } = useTrashItems();

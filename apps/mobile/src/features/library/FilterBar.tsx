@@ -10,7 +10,7 @@ import { useDialogs } from '@/components/sheets/DialogProvider';
 import { hideToast } from '@/components/toast/toastStore';
 import { BandFilterChips } from '@/features/band/BandFilterChips';
 
-import { FoldersSheet } from './FoldersSheet';
+import { FoldersSheet } from './folders/FoldersSheet';
 import type { LibraryFilter } from './useLibraryFilter';
 
 interface FilterBarProps {

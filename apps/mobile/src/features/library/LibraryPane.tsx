@@ -12,11 +12,11 @@ import { spacing } from '@/theme';
 import { FilterBar } from './FilterBar';
 import { LibraryHeader } from './LibraryHeader';
 import { NoMatches } from './NoMatches';
-import { SelectionBar } from './SelectionBar';
-import { SelectionHeader } from './SelectionHeader';
+import { SelectionBar } from './selection/SelectionBar';
+import { SelectionHeader } from './selection/SelectionHeader';
+import { useSongSelection } from './selection/useSongSelection';
 import { SongList } from './SongList';
 import type { LibrarySongs } from './useLibrarySongs';
-import { useSongSelection } from './useSongSelection';
 
 interface LibraryPaneProps {
   library: LibrarySongs;

@@ -4,8 +4,8 @@ import { useMemo, useState } from 'react';
 import type { SongSummary } from '@/db/repositories/songSummaries';
 import { setBandFilter, useBandFilter } from '@/features/band/bandFilterStore';
 
-import { setFolderFilter, useFolderFilterStore } from './folderFilterStore';
-import { useFolderTree } from './useFolderTree';
+import { setFolderFilter, useFolderFilterStore } from './folders/folderFilterStore';
+import { useFolderTree } from './folders/useFolderTree';
 import { useSongCatalog } from './useSongCatalog';
 
 export interface LibraryFilter {

@@ -6,7 +6,7 @@ import { Icon } from '@/components/Icon';
 import { Logo } from '@/components/Logo';
 import { Text } from '@/components/Text';
 import { SessionBar } from '@/features/follow/SessionBar';
-import { SidebarFolders } from '@/features/library/SidebarFolders';
+import { SidebarFolders } from '@/features/library/folders/SidebarFolders';
 import { createStyles, fontFamily, radius, size, spacing } from '@/theme';
 
 import type { TabItem } from './tabItems';

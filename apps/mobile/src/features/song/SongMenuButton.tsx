@@ -14,7 +14,7 @@ import type { Song } from '@/db/schema';
 import { SongSharingSheet } from '@/features/band/sharing/SongSharingSheet';
 import { useBands } from '@/features/band/useBands';
 import { usePermissions } from '@/features/band/usePermissions';
-import { useDeleteSongs } from '@/features/library/useDeleteSongs';
+import { useDeleteSongs } from '@/features/library/trash/useDeleteSongs';
 import { useAddToSetlist } from '@/features/setlists/useAddToSetlist';
 
 interface SongMenuButtonProps {

@@ -4,8 +4,8 @@ import { useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { Chip } from '@/components/Chip';
-import { FolderPickerSheet } from '@/features/library/FolderPickerSheet';
-import { useFolderTree } from '@/features/library/useFolderTree';
+import { FolderPickerSheet } from '@/features/library/folders/FolderPickerSheet';
+import { useFolderTree } from '@/features/library/folders/useFolderTree';
 
 import type { SongForm } from '../useSongForm';
 

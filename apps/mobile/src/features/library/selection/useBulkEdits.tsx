@@ -9,9 +9,9 @@ import type { SongSummary } from '@/db/repositories/songSummaries';
 import { useUndoableWrite } from '@/db/useUndoableWrite';
 import { useAccount } from '@/features/auth/AccountContext';
 
+import { FolderPickerSheet } from '../folders/FolderPickerSheet';
+import { describeSongs } from '../trash/useDeleteSongs';
 import { BulkTagSheet } from './BulkTagSheet';
-import { FolderPickerSheet } from './FolderPickerSheet';
-import { describeSongs } from './useDeleteSongs';
 
 /** Each function asks for a value, and resolves to true if it was applied to `songs`. */
 interface BulkEdits {

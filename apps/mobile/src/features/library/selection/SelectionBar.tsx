@@ -20,8 +20,8 @@ import { usePermissions } from '@/features/band/usePermissions';
 import { useAddToSetlist } from '@/features/setlists/useAddToSetlist';
 import { type ColorName, createStyles, DISABLED_OPACITY, radius, size, spacing } from '@/theme';
 
+import { useDeleteSongs } from '../trash/useDeleteSongs';
 import { useBulkEdits } from './useBulkEdits';
-import { useDeleteSongs } from './useDeleteSongs';
 
 interface SelectionBarProps {
   songs: SongSummary[];

@@ -9,11 +9,11 @@ import { SectionLabel } from '@/components/SectionLabel';
 import type { TabItem } from '@/features/navigation/tabItems';
 import { spacing } from '@/theme';
 
+import { useSongCatalog } from '../useSongCatalog';
 import { setFolderFilter, useFolderFilterStore } from './folderFilterStore';
 import { FolderRow } from './FolderRow';
 import { FolderTree } from './FolderTree';
 import { useFolderActions } from './useFolderActions';
-import { useSongCatalog } from './useSongCatalog';
 
 export function SidebarFolders({ libraryTab }: { libraryTab: TabItem }): ReactNode {
   const songs = useSongCatalog(useIsFocused()).data;

@@ -9,12 +9,12 @@ import { Button } from '@/components/Button';
 import { Sheet } from '@/components/sheets/Sheet';
 import { size, spacing } from '@/theme';
 
+import { useSongCatalog } from '../useSongCatalog';
 import { setFolderFilter } from './folderFilterStore';
 import { FolderRow } from './FolderRow';
 import { FolderTree } from './FolderTree';
 import { useFolderActions } from './useFolderActions';
 import { useFolderTree } from './useFolderTree';
-import { useSongCatalog } from './useSongCatalog';
 
 interface FoldersSheetProps {
   selectedFolderId: string | null;

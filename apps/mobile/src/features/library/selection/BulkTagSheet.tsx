@@ -3,7 +3,7 @@ import { type ReactNode, useRef, useState } from 'react';
 
 import type { SongSummary } from '@/db/repositories/songSummaries';
 
-import { TagPickerSheet } from './TagPickerSheet';
+import { TagPickerSheet } from '../TagPickerSheet';
 
 interface BulkTagSheetProps {
   songs: SongSummary[];
