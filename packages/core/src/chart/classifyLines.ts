@@ -31,6 +31,8 @@ export interface ClassifiedLine {
 
 const TAB_WIDTH = 8;
 const SITE_MARKUP_AND_INVISIBLES = /\[\/?(?:ch|tab)\]|[\u00ad\u200b\u2060\ufeff]/g;
+/** Chat and note apps put these lines around monospaced text. */
+const CODE_FENCES = /^```[a-z]* *$/gm;
 const UNUSUAL_SPACES = /[\u00a0\u2000-\u200a\u202f]/g;
 const CONTROL_CHARACTERS = /[^\P{Cc}\s\u0085]/gu;
 const ENCLOSED_WORD = /[(<]([^\s()<>]{1,12})[)>]/g;
@@ -43,6 +45,7 @@ export function classifyLines(text: string, overrides: LineOverrides = {}): Clas
   const cleanText = text
     .normalize('NFC')
     .replace(SITE_MARKUP_AND_INVISIBLES, '')
+    .replace(CODE_FENCES, '')
     .replace(CONTROL_CHARACTERS, '')
     .replace(UNUSUAL_SPACES, ' ');
   const lines = parseSourceLines(splitLines(cleanText), expandTabs).map((line): ClassifiedLine =>

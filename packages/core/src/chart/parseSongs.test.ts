@@ -5,6 +5,11 @@ import { parseSong, parseSongs } from './parseSongs';
 const VERSE = 'G        C\nDown the river road';
 
 describe('parseSong', () => {
+  it('ignores a code fence around a chart', () => {
+    const text = 'River Road\n\nG        C\nRow the boat home';
+    expect(parseSong(['```text', text, '```'].join('\n'))).toEqual(parseSong(text));
+  });
+
   it('moves metadata to fields, and leaves credits in the body', () => {
     const header = '{t: River Road}\n{st: The Oars}\n{key: G}\n{tempo: 96 bpm}\n{time: 6/8}';
     expect(parseSong(`${header}\n{duration: 3:05}\n{tag: folk, slow}\n{ccli: 22}\n[G]Row`)).toEqual(

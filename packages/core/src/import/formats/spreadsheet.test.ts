@@ -32,6 +32,8 @@ describe('a spreadsheet', () => {
     ['CR line endings', CSV.replaceAll('\n', '\r')],
     ['a title row and empty rows', `Songs,,,,\n,,,,\n${CSV}\n,,,,\n`],
     ['other headings', CSV.replace(/.*/, 'SONG NAME,performer,Tonart,Tempo (bpm),Time')],
+    ['a rule between two rows', CSV.replace('\nCafé', '\n-----,,,,\nCafé')],
+    ['a code fence', ['```csv', CSV, '```'].join('\n')],
     ['a repeated header', `${CSV}\nTitle,Artist,Key,BPM,Length`],
   ])('with %s becomes a setlist of new songs', async (_variant, csv) => {
     expect(await readFiles({ 'Saturday market.csv': csv })).toMatchObject({

@@ -24,12 +24,14 @@ const DATE_PATTERNS = [
 ];
 /** Two-digit years are read as the nearest to this date. */
 const REFERENCE_DATE = new Date(2020, 0, 1);
+/** A rule between two sets, or the fence that a chat app puts around a table. */
+const SEPARATOR_ROW = /^[-–—_=*~`]{3,}$/;
 
 /** A table with charts and no running order is a song catalog. Any other is one or more setlists. */
 export function importSpreadsheet(fileName: string, table: Table): ImportResult {
   const { columnNames, isSetlistHelper } = table;
   const rows = table.rows
-    .filter((row) => row.title)
+    .filter((row) => row.title && !SEPARATOR_ROW.test(row.title))
     .map((row) => (isSetlistHelper ? restoreLineBreaks(row) : row));
   if (rows.length === 0) throw new ImportError('This spreadsheet has no songs under its headings.');
 
