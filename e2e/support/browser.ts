@@ -20,14 +20,13 @@ export interface DeviceOptions extends BrowserContextOptions {
   session?: Session;
 }
 
-/** Opens a page in a new browser context with touch, which stands for one device. */
-export async function openDevicePage(
-  browser: Browser,
+/** Describes a browser context with touch, which stands for one device. */
+export function buildDeviceOptions(
   serverUrl: string,
-  { session, ...options }: DeviceOptions = {},
-): Promise<Page> {
+  { session, ...options }: DeviceOptions,
+): BrowserContextOptions {
   const localStorage = session ? [{ name: 'session', value: JSON.stringify(session) }] : [];
-  const context = await browser.newContext({
+  return {
     baseURL: serverUrl,
     viewport: PHONE_VIEWPORT,
     hasTouch: true,
@@ -37,7 +36,15 @@ export async function openDevicePage(
     serviceWorkers: 'block',
     storageState: { cookies: [], origins: [{ origin: serverUrl, localStorage }] },
     ...options,
-  });
+  };
+}
+
+export async function openDevicePage(
+  browser: Browser,
+  serverUrl: string,
+  options: DeviceOptions = {},
+): Promise<Page> {
+  const context = await browser.newContext(buildDeviceOptions(serverUrl, options));
   return context.newPage();
 }
 
