@@ -87,7 +87,7 @@ function ToolRow(): ReactNode {
   const colors = useColors();
   const selection = useInkToolStore();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, styles.toolRow]}>
       <View role="radiogroup" aria-label="Tool" style={styles.group}>
         {TOOLS.map(({ name, icon }) => (
           <RoundOption
@@ -142,7 +142,7 @@ function RoundOption({
 }
 
 const useStyles = createStyles((colors) => ({
-  // The rows share one line where the width allows. Seven touch targets need most of the margin.
+  // The rows share one line where the width allows.
   toolbar: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },
   row: {
     flexGrow: 1,
@@ -151,7 +151,9 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'space-between',
   },
   stamps: { gap: spacing.xs, paddingRight: spacing.xs },
-  group: { flexDirection: 'row', marginHorizontal: -5 },
+  // On the smallest phone, seven touch targets need most of the margin.
+  toolRow: { flexBasis: 7 * size.touchTarget, marginHorizontal: -10 },
+  group: { flexDirection: 'row' },
   option: {
     width: size.touchTarget,
     height: size.touchTarget,
